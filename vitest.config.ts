@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+const slow = { testTimeout: 120_000, hookTimeout: 180_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['domain/src/**/*.test.ts'], ...slow } },
+      { test: { name: 'server', include: ['server/test/**/*.test.ts'], ...slow } },
+      // Needs a PostgreSQL server in TEST_DATABASE_URL: races between connections and processes.
+      { test: { name: 'postgres', include: ['server/test/**/*.pg.ts'], ...slow } },
+      { test: { name: 'browser', include: ['e2e/**/*.e2e.ts'], ...slow } },
+    ],
+  },
+});
