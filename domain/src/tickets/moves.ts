@@ -1,0 +1,34 @@
+import { Refusal, refuse } from '../common';
+import { type Role, isManager } from '../people';
+import type { TicketStatus } from './schemas';
+
+const MOVES: Record<TicketStatus, readonly TicketStatus[]> = {
+  open: ['in_progress'],
+  in_progress: ['resolved', 'on_hold'],
+  on_hold: ['in_progress'],
+  resolved: ['closed', 'in_progress'],
+  closed: [],
+};
+
+const mayEnter = (status: TicketStatus, role: Role): boolean =>
+  status !== 'closed' || isManager(role);
+
+export function allowedTicketMoves(from: TicketStatus, role: Role): TicketStatus[] {
+  return MOVES[from].filter(to => mayEnter(to, role));
+}
+
+/** Throws the refusal for a move that the role or the current status forbids. */
+export function checkTicketMove(from: TicketStatus, to: TicketStatus, role: Role): void {
+  if (!mayEnter(to, role)) {
+    throw refuse.forbidden('Only a manager can close a ticket');
+  }
+  if (!MOVES[from].includes(to)) {
+    const words = (status: TicketStatus): string => status.replace('_', ' ');
+    throw new Refusal(
+      409,
+      'illegal_move',
+      `This ticket is ${words(from)}, so it cannot be set to ${words(to)}`,
+      { currentStatus: from },
+    );
+  }
+}
