@@ -1,0 +1,7 @@
+export function serverUrl(): string {
+  return window.location.origin;
+}
+
+export function hasMapsKey(): boolean {
+  return false;
+}

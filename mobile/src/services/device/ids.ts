@@ -1,0 +1,7 @@
+// Hermes has no random source, and uuid looks for one.
+import 'react-native-get-random-values';
+import { v4 } from 'uuid';
+
+export function newId(): string {
+  return v4();
+}
