@@ -1,0 +1,11 @@
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { z } from 'zod';
+
+// zod compiles its checks with `new Function`, which the page's CSP forbids.
+z.config({ jitless: true });
+
+document.fonts.add(new FontFace('MaterialDesignIcons', `url(${iconFont})`, { display: 'block' }));
+
+// Screens scroll inside the window, as they do on a phone.
+Object.assign(document.body.style, { margin: '0', overflow: 'hidden' });
+Object.assign(document.getElementById('root').style, { display: 'flex', height: '100dvh' });

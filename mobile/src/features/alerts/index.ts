@@ -1,0 +1,9 @@
+import type { ScreenEntry } from '../../shared';
+
+declare global {
+  interface AppRoutes {
+    Alerts: undefined;
+  }
+}
+
+export const alertsScreens: ScreenEntry[] = [];

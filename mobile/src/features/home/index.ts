@@ -1,0 +1,3 @@
+import type { ScreenEntry } from '../../shared';
+
+export const homeScreens: ScreenEntry[] = [];

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { readableColumn, space, usePalette } from '../../theme';
+import { ErrorNotice } from '../feedback/Notice';
+import { Skeleton } from '../feedback/Skeleton';
+import { EmptyView, ErrorView, type EmptyViewProps } from '../feedback/states';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+
+interface Props<Item> {
+  /** Undefined until the first page has come. */
+  items: readonly Item[] | undefined;
+  renderItem: (item: Item, index: number) => ReactElement;
+  keyOf: (item: Item) => string;
+  empty: EmptyViewProps;
+  error?: unknown;
+  /** Pull to refresh, and the retry button. */
+  onRefresh?: () => unknown;
+  /** Asks for the next page. Leave it out when there is none. */
+  onMore?: () => unknown;
+  loadingMore?: boolean;
+  header?: ReactElement | null;
+}
+
+export function PagedList<Item>({
+  items,
+  renderItem,
+  keyOf,
+  empty,
+  error,
+  onRefresh,
+  onMore,
+  loadingMore,
+  header,
+}: Props<Item>): ReactElement {
+  const palette = usePalette();
+  const refresh = usePullToRefresh(onRefresh);
+  const whenNone = error ? (
+    <ErrorView error={error} onRetry={onRefresh} />
+  ) : items ? (
+    <EmptyView {...empty} />
+  ) : (
+    <Skeleton />
+  );
+  const stale = Boolean(error && items?.length);
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      keyExtractor={keyOf}
+      ListHeaderComponent={
+        header || stale ? (
+          <>
+            {stale && <ErrorNotice error={error} onRetry={onRefresh} />}
+            {header}
+          </>
+        ) : null
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={whenNone}
+      ListFooterComponent={
+        loadingMore ? <ActivityIndicator aria-label="Loading more" color={palette.accent} /> : null
+      }
+      onEndReached={onMore && !loadingMore ? () => onMore() : undefined}
+      onEndReachedThreshold={1}
+      refreshControl={refresh && <RefreshControl {...refresh} />}
+      keyboardShouldPersistTaps="handled"
+      windowSize={9}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...readableColumn, flexGrow: 1, gap: space.sm, padding: space.lg },
+  header: { gap: space.md },
+});
