@@ -36,7 +36,7 @@ describe('the Qibla', () => {
     ['Anchorage', 61.2181, -149.9003, 350.883],
     ['Sydney', -33.8688, 151.2093, 277.4996],
   ])('from %s', (_place, lat, lng, bearing) => {
-    expect(qiblaBearing(lat, lng)).toBeCloseTo(bearing, 2);
+    expect(qiblaBearing({ lat, lng })).toBeCloseTo(bearing, 2);
   });
 });
 
@@ -61,7 +61,7 @@ describe('the heading', () => {
   });
 
   it('is from true north: 13 degrees more than the magnetic one in Sydney', () => {
-    const sydney = earthFieldAt(-33.8688, 151.2093, Date.UTC(2027, 0));
+    const sydney = earthFieldAt({ lat: -33.8688, lng: 151.2093 }, Date.UTC(2027, 0));
     expect(Math.round(createCompassFilter(sydney)(held(350)).heading)).toBe(3);
   });
 

@@ -1,3 +1,4 @@
+import { toRadians } from '../common';
 import { turnBetween } from './qibla';
 import type { EarthField } from './qibla';
 
@@ -26,7 +27,7 @@ export const COMPASS_INTERVAL_MS = 50;
 
 const SMOOTHING = 0.2;
 const DOUBT_SMOOTHING = 0.1;
-const UPRIGHT = Math.sin((70 * Math.PI) / 180);
+const UPRIGHT = Math.sin(toRadians(70));
 const MAX_STRENGTH_ERROR = 0.25;
 const MAX_JITTER_DEGREES = 12;
 /** The World Magnetic Model's blackout zone, around the magnetic poles. */

@@ -1,5 +1,6 @@
 import { Coordinates, Qibla } from 'adhan';
-import { model } from 'geomagnetism';
+import geomagnetism from 'geomagnetism';
+import type { Point } from '../common';
 
 /** The Earth's field where the user stands, from the World Magnetic Model. */
 export interface EarthField {
@@ -10,12 +11,13 @@ export interface EarthField {
 }
 
 /** Degrees clockwise from true north, along the great circle to the Kaaba. */
-export function qiblaBearing(lat: number, lng: number): number {
+export function qiblaBearing({ lat, lng }: Point): number {
   return Qibla(new Coordinates(lat, lng));
 }
 
-export function earthFieldAt(lat: number, lng: number, now: number): EarthField {
-  const { decl, f, h } = model(new Date(now), { allowOutOfBoundsModel: true }).point([lat, lng]);
+export function earthFieldAt({ lat, lng }: Point, now: number): EarthField {
+  const model = geomagnetism.model(new Date(now), { allowOutOfBoundsModel: true });
+  const { decl, f, h } = model.point([lat, lng]);
   return { declination: decl, strengthMicroTesla: f / 1000, horizontalMicroTesla: h / 1000 };
 }
 

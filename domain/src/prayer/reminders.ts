@@ -1,10 +1,10 @@
+import { DAY_MS, MINUTE_MS } from '../common';
 import type { PrayerReminder } from './settings';
 import { upcomingPrayers } from './times';
 import type { PrayerContext, PrayerTime } from './times';
 
 const REMINDER_DAYS = 7;
-const MINUTE = 60_000;
-const HORIZON_MS = REMINDER_DAYS * 24 * 60 * MINUTE;
+const HORIZON_MS = REMINDER_DAYS * DAY_MS;
 
 export const PRAYER_REMINDER_ID_PREFIX = 'prayer-';
 
@@ -29,7 +29,7 @@ export function planPrayerReminders(
       }
       const id = `${PRAYER_REMINDER_ID_PREFIX}${time.day}-${time.prayer}`;
       const { offsetMin } = reminder;
-      return [{ ...time, id, offsetMin, fireAt: time.at - offsetMin * MINUTE }];
+      return [{ ...time, id, offsetMin, fireAt: time.at - offsetMin * MINUTE_MS }];
     })
     .filter(({ fireAt }) => fireAt > now && fireAt <= now + HORIZON_MS);
 }

@@ -2,6 +2,8 @@ import umalqura from '@umalqura/core';
 import { CalculationMethod, Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
 import type { CalculationParameters } from 'adhan';
 import moment from 'moment-timezone';
+import { dayOf } from '../common';
+import type { Point } from '../common';
 import { PRAYERS } from './settings';
 import type { PrayerConvention, PrayerName } from './settings';
 
@@ -10,9 +12,7 @@ const ALL_NIGHT_TWILIGHT_LATITUDE = 48;
 const RAMADAN = 9;
 const RAMADAN_ISHA_INTERVAL_MIN = 120;
 
-export interface PrayerContext extends PrayerConvention {
-  lat: number;
-  lng: number;
+export interface PrayerContext extends PrayerConvention, Point {
   /** The IANA zone whose calendar says which day is today. */
   timeZone: string;
 }
@@ -66,7 +66,7 @@ export function prayerTimesOn(context: PrayerContext, now: number, daysAhead = 0
   const date = solarDate(noon.valueOf(), context.lng);
   const place = new Coordinates(context.lat, context.lng);
   const computed = new PrayerTimes(place, date, parametersFor(context, date));
-  const day = noon.format('YYYY-MM-DD');
+  const day = dayOf(noon.valueOf(), context.timeZone);
   const times = PRAYERS.map(prayer => ({ prayer, day, at: computed[prayer].getTime() }));
   // An invalid date is NaN, which fails every comparison.
   const inOrder = times.every(({ at }, i) => at > (times[i - 1]?.at ?? -Infinity));

@@ -1,0 +1,5 @@
+import type { WifiState } from './lanTypes';
+
+export async function readWifi(): Promise<WifiState> {
+  return { status: 'needs_phone' };
+}
