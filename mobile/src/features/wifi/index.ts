@@ -1,4 +1,7 @@
 import type { ScreenEntry } from '../../shared';
+import { WifiReportScreen } from './screens/WifiReportScreen';
+import { WifiReportsScreen } from './screens/WifiReportsScreen';
+import { WifiScanScreen } from './screens/WifiScanScreen';
 
 declare global {
   interface AppRoutes {
@@ -8,4 +11,18 @@ declare global {
   }
 }
 
-export const wifiScreens: ScreenEntry[] = [];
+export const wifiScreens: ScreenEntry[] = [
+  { name: 'WifiScan', path: 'wifi', title: 'Wi-Fi scan', component: WifiScanScreen },
+  {
+    name: 'WifiReports',
+    path: 'wifi/reports',
+    title: 'Network reports',
+    component: WifiReportsScreen,
+  },
+  {
+    name: 'WifiReport',
+    path: 'wifi/reports/:reportId',
+    title: 'Network report',
+    component: WifiReportScreen,
+  },
+];

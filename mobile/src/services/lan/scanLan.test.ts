@@ -18,8 +18,8 @@ async function scan(signal = new AbortController().signal) {
     devices,
     elapsedMs: Date.now() - startedAt,
   }));
-  const [result] = await Promise.all([findings, jest.runAllTimersAsync()]);
-  return result;
+  await Promise.allSettled([findings, jest.runAllTimersAsync()]);
+  return findings;
 }
 
 beforeEach(() => jest.useFakeTimers());
