@@ -43,7 +43,9 @@ export const photoStore: PhotoStore = {
       return null;
     }
     const form = new FormData();
-    form.append('file', { uri, name: `${photoId}.jpg`, type: 'image/jpeg' });
+    // React Native streams the file that this names; the browser's typings know only blobs.
+    const file = { uri, name: `${photoId}.jpg`, type: 'image/jpeg' };
+    form.append('file', file as unknown as Blob);
     return form;
   },
 
