@@ -1,0 +1,5 @@
+import type { TenantRow } from './columns';
+
+export interface DutyTables {
+  dutySessions: TenantRow & { id: string; userId: string; settleAt: string | null };
+}

@@ -1,0 +1,12 @@
+export { Budget } from './budget';
+export { loggable } from './errors';
+export {
+  type Caller,
+  RawJson,
+  type Route,
+  hotRoute,
+  platformRoute,
+  route,
+  stagedRoute,
+} from './route';
+export { hashToken, newSecret } from './tokens';

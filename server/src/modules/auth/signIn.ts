@@ -1,0 +1,69 @@
+import {
+  type Identifier,
+  type SignInInput,
+  normalisePhone,
+  readIdentifier,
+  refusePeople,
+} from '@workforce/domain';
+import type { Crossings, SignInCandidate } from '../../db';
+import type { Budget } from '../../http';
+import { hashPassword, passwordMatches } from '../staff';
+
+/** The same for 01712… and +8801712…, and made without knowing whether an account exists. */
+function guessKey(identifier: Identifier): string {
+  return identifier.kind === 'email'
+    ? identifier.email
+    : identifier.typed.replace(/^[+0]+/, '').slice(-10);
+}
+
+async function accountsOf(
+  crossings: Crossings,
+  identifier: Identifier,
+): Promise<SignInCandidate[]> {
+  if (identifier.kind === 'email') {
+    return crossings.signInCandidates(identifier.email, null);
+  }
+  // A number without its country code is read as each organisation's country writes it.
+  return (await crossings.signInCandidates(null, identifier.typed)).filter(
+    account => normalisePhone(identifier.typed, account.country) === account.phone,
+  );
+}
+
+/** The one account that an identifier and a password open. Nothing is told before the password is right. */
+export async function findAccount(
+  crossings: Crossings,
+  guesses: Budget,
+  lane: string,
+  { identifier: typed, password, accountId }: SignInInput,
+): Promise<SignInCandidate> {
+  const identifier = readIdentifier(typed)!;
+  const accounts = await accountsOf(crossings, identifier);
+  await guesses.spend(guessKey(identifier));
+  if (accounts.length === 0) {
+    await hashPassword(lane, password);
+  }
+  const opened: SignInCandidate[] = [];
+  for (const account of accounts) {
+    const chosen = accountId === undefined || accountId === account.userId;
+    if ((await passwordMatches(lane, password, account.passwordHash)) && chosen) {
+      opened.push(account);
+    }
+  }
+  if (opened.length === 0) {
+    throw refusePeople.incorrectCredentials();
+  }
+  await guesses.refund(guessKey(identifier));
+
+  const usable = opened.filter(account => account.active && !account.suspended);
+  if (usable.length === 0) {
+    throw opened.some(account => !account.active)
+      ? refusePeople.accountDisabled()
+      : refusePeople.organisationSuspended();
+  }
+  if (usable.length > 1) {
+    throw refusePeople.chooseAccount(
+      usable.map(({ userId, organisationName }) => ({ id: userId, organisationName })),
+    );
+  }
+  return usable[0]!;
+}

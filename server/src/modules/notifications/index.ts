@@ -1,0 +1,2 @@
+export { type Notice, countUnread, notify, notifyManagers, withdrawNotices } from './queries';
+export { notificationRoutes } from './routes';

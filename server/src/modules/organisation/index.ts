@@ -1,0 +1,2 @@
+export { readOrganisation } from './queries';
+export { organisationRoutes } from './routes';

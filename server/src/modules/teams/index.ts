@@ -1,0 +1,2 @@
+export { requireTeams } from './queries';
+export { teamRoutes } from './routes';
