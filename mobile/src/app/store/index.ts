@@ -1,0 +1,2 @@
+export type { AppStore } from '../../services/state';
+export { createAppStore } from './createAppStore';

@@ -1,0 +1,175 @@
+// Waiting work, laid over the server's records. After a lost reply the server's record already
+// holds a change that is still waiting, so each of these gives the same result when applied twice.
+import {
+  type Account,
+  type Collection,
+  type DutySession,
+  type LocationTask,
+  type Ticket,
+  type TicketDetail,
+  type TicketEvent,
+  type Visit,
+  dayOf,
+  takeVisitStep,
+} from '@workforce/domain';
+import { type ItemOf, type OutboxItem, photosOf } from './items';
+
+export type Shown<Value> = Value & { waiting: boolean };
+export type ShownTicket = Shown<Omit<TicketDetail, 'events'> & { events: Shown<TicketEvent>[] }>;
+export type ShownCollection = Shown<Collection> & { rejection: string | null };
+
+/** `items` are the record's own waiting items, in order. */
+export type Overlay<Value, Result = Shown<Value>> = (
+  record: Value,
+  items: readonly OutboxItem[],
+  account: Account,
+) => Result;
+
+export const PENDING_RECEIPT = 'PENDING';
+
+export function sessionFrom(item: ItemOf<'checkIn'>, { user, organisation }: Account): DutySession {
+  return {
+    id: item.id,
+    orgId: organisation.id,
+    userId: user.id,
+    status: 'open',
+    day: dayOf(item.at, organisation.timeZone),
+    startAt: item.at,
+    startLat: item.body.lat,
+    startLng: item.body.lng,
+    startAccuracyM: item.body.accuracyM,
+    endAt: null,
+    endLat: null,
+    endLng: null,
+    endReason: null,
+    autoStopHours: organisation.autoStopHours,
+    geofence: user.fenceExempt ? null : organisation.geofence,
+    lastPingAt: null,
+    recordedOffline: false,
+    mocked: item.body.mocked ?? false,
+  };
+}
+
+export const showSession: Overlay<DutySession> = (session, items) => {
+  const shown = { ...session, waiting: items.length > 0 };
+  const out = items.find(item => item.kind === 'checkOut');
+  if (!out || (session.endAt !== null && session.endAt <= out.at)) {
+    return shown;
+  }
+  const { lat = null, lng = null } = out.body;
+  return {
+    ...shown,
+    status: 'closed',
+    endAt: out.at,
+    endLat: lat,
+    endLng: lng,
+    endReason: 'manual',
+  };
+};
+
+export const showTicketRow: Overlay<Ticket> = (ticket, items) => ({
+  ...ticket,
+  status: items.filter(item => item.kind === 'ticketMove').pop()?.body.status ?? ticket.status,
+  waiting: items.length > 0,
+});
+
+export const showTicket: Overlay<TicketDetail, ShownTicket> = (ticket, items, { user }) => {
+  const events = ticket.events.map(event => ({ ...event, waiting: false }));
+  const recorded = new Set(events.map(event => event.id));
+  let { status } = ticket;
+  for (const item of items.filter(({ id }) => !recorded.has(id))) {
+    const toStatus = item.kind === 'ticketMove' ? item.body.status : null;
+    events.push({
+      id: item.id,
+      ticketId: ticket.id,
+      userId: user.id,
+      userName: user.name,
+      type: toStatus ? 'status' : 'note',
+      text: item.kind === 'ticketNote' ? item.body.text : null,
+      fromStatus: toStatus && status,
+      toStatus,
+      photoKeys: photosOf(item),
+      at: item.at,
+      receivedAt: item.at,
+      recordedOffline: false,
+      waiting: true,
+    });
+    status = toStatus ?? status;
+  }
+  return { ...ticket, status, events, waiting: items.length > 0 };
+};
+
+function visitChange(visit: Visit, item: OutboxItem, { user }: Account): Partial<Visit> {
+  if (item.kind === 'visitTick') {
+    const { index, done } = item.body;
+    return {
+      checklist: visit.checklist.map((step, i) => (i === index ? { ...step, done } : step)),
+    };
+  }
+  if (item.kind !== 'visitStep') {
+    return {};
+  }
+  try {
+    return takeVisitStep(visit, item.body, user, item.at);
+  } catch {
+    // The visit changed under the step. It shows until the server has said what becomes of it.
+    return { status: item.body.status };
+  }
+}
+
+export const showVisit: Overlay<Visit> = (visit, items, account) => ({
+  ...items.reduce((now, item) => ({ ...now, ...visitChange(now, item, account) }), visit),
+  waiting: items.length > 0,
+});
+
+export const showTask: Overlay<LocationTask> = (task, items, { user }) => {
+  const item = items[items.length - 1];
+  if (item?.kind !== 'capture') {
+    return { ...task, status: item ? 'skipped' : task.status, waiting: Boolean(item) };
+  }
+  const { lat, lng, accuracyM = null, placedByHand = false } = item.body;
+  return {
+    ...task,
+    status: 'captured',
+    customer: { ...task.customer, lat, lng },
+    capturedLat: lat,
+    capturedLng: lng,
+    capturedAccuracyM: placedByHand ? null : accuracyM,
+    placedByHand,
+    capturedBy: user.id,
+    capturedAt: item.at,
+    waiting: true,
+  };
+};
+
+export const showCollection: Overlay<Collection, ShownCollection> = (collection, items) => ({
+  ...collection,
+  waiting: collection.syncState === 'pending',
+  rejection: collection.syncState === 'rejected' ? (items[0]?.rejection?.message ?? null) : null,
+});
+
+export function collectionFrom(
+  item: ItemOf<'collection'>,
+  { user, organisation }: Account,
+): Collection {
+  const { customerId, amountMinor, method, note } = item.body;
+  return {
+    id: item.id,
+    orgId: organisation.id,
+    clientId: item.id,
+    customerId,
+    customer: { id: customerId, name: item.subject, accountNo: item.receipt.accountNo },
+    collectorId: user.id,
+    collectorName: user.name,
+    amountMinor,
+    currency: organisation.currency,
+    method,
+    note: note || null,
+    receiptNo: PENDING_RECEIPT,
+    remainingDueMinor: item.receipt.remainingDueMinor,
+    createdAt: item.at,
+    receivedAt: item.at,
+    recordedOffline: false,
+    syncState: item.rejection ? 'rejected' : 'pending',
+  };
+}

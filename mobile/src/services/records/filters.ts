@@ -1,0 +1,127 @@
+// The server's list filters and orders, for lists that are made up on the phone.
+import {
+  ACTIVE_TICKET_STATUSES,
+  type Account,
+  type Collection,
+  type CollectionQuery,
+  type DutySession,
+  type LocationTask,
+  type TaskStatus,
+  type Ticket,
+  type TicketQuery,
+  UNFINISHED_VISIT_STATUSES,
+  type Visit,
+  type VisitQuery,
+  addDays,
+  dayOf,
+  isManager,
+} from '@workforce/domain';
+
+export interface SessionFilter {
+  from?: string;
+  to?: string;
+  userId?: string;
+}
+export type TicketFilter = Partial<TicketQuery>;
+export type VisitFilter = Partial<VisitQuery>;
+export type TaskFilter = { status?: TaskStatus; assigneeId?: string; limit?: number };
+export type CollectionFilter = Partial<CollectionQuery>;
+
+export interface Viewer extends Account {
+  today: string;
+}
+
+export const viewerOf = (account: Account, now: number): Viewer => ({
+  ...account,
+  today: dayOf(now, account.organisation.timeZone),
+});
+
+export interface ListRules<Filter, Row> {
+  matches(row: Row, filter: Filter, viewer: Viewer): boolean;
+  compare(a: Row, b: Row): number;
+  /** Whether what is fetched ahead can stand in for the server's list. */
+  isFetchedAhead(filter: Filter, viewer: Viewer): boolean;
+}
+
+const fits = <Value>(wanted: Value | undefined, value: Value): boolean =>
+  wanted === undefined || wanted === value;
+
+const byTime = (a: string, b: string): number => Date.parse(a) - Date.parse(b);
+
+const isRecent = (day: string | undefined, { today }: Viewer): boolean =>
+  day === undefined || day >= addDays(today, -1);
+
+export const sessionRules: ListRules<SessionFilter, DutySession> = {
+  matches: ({ userId, day }, filter, { user }) =>
+    userId === (filter.userId ?? user.id) &&
+    day >= (filter.from ?? day) &&
+    day <= (filter.to ?? day),
+  compare: (a, b) => byTime(b.startAt, a.startAt),
+  isFetchedAhead: ({ userId, to }, viewer) => fits(userId, viewer.user.id) && isRecent(to, viewer),
+};
+
+export const ticketRules: ListRules<TicketFilter, Ticket> = {
+  matches: (ticket, filter, { user }) =>
+    (filter.scope === 'team'
+      ? isManager(user.role) || user.teamIds.includes(ticket.teamId)
+      : ticket.assigneeId === user.id) &&
+    (!filter.active || ACTIVE_TICKET_STATUSES.includes(ticket.status)) &&
+    fits(filter.status, ticket.status) &&
+    fits(filter.priority, ticket.priority) &&
+    fits(filter.customerId, ticket.customerId) &&
+    fits<string | null>(filter.assigneeId, ticket.assigneeId),
+  compare: (a, b) => b.number - a.number,
+  isFetchedAhead: ({ scope, status }) =>
+    scope !== 'team' && (!status || ACTIVE_TICKET_STATUSES.includes(status)),
+};
+
+export const isUnfinished = (visit: Visit): boolean =>
+  UNFINISHED_VISIT_STATUSES.includes(visit.status);
+
+function isDue(visit: Visit, when: VisitFilter['when'], viewer: Viewer): boolean {
+  const day = dayOf(visit.scheduledAt, viewer.organisation.timeZone);
+  switch (when ?? 'today') {
+    case 'today':
+      return day === viewer.today || (day < viewer.today && isUnfinished(visit));
+    case 'upcoming':
+      return day > viewer.today;
+    case 'unfinished':
+      return isUnfinished(visit);
+    default:
+      return true;
+  }
+}
+
+export const visitRules: ListRules<VisitFilter, Visit> = {
+  matches: (visit, filter, viewer) =>
+    (filter.scope === 'team' || visit.technicianId === viewer.user.id) &&
+    fits(filter.customerId, visit.customerId) &&
+    fits(filter.technicianId, visit.technicianId) &&
+    isDue(visit, filter.when, viewer),
+  compare: (a, b) => byTime(a.scheduledAt, b.scheduledAt),
+  isFetchedAhead: ({ scope, when }) => scope !== 'team' && when !== 'all',
+};
+
+export const taskRules: ListRules<TaskFilter, LocationTask> = {
+  matches: (task, filter) =>
+    task.status === (filter.status ?? 'pending') &&
+    fits<string | null>(filter.assigneeId, task.assigneeId),
+  compare: (a, b) => a.customer.name.localeCompare(b.customer.name),
+  isFetchedAhead: ({ status }) => fits(status, 'pending'),
+};
+
+export const collectionRules: ListRules<CollectionFilter, Collection> = {
+  matches(collection, filter, { user, organisation }) {
+    if (filter.scope === 'all' && collection.syncState !== 'synced') {
+      return false;
+    }
+    return (
+      collection.syncState === 'rejected' ||
+      ((filter.scope === 'all' || collection.collectorId === user.id) &&
+        fits(filter.collectorId, collection.collectorId) &&
+        fits(filter.day, dayOf(collection.createdAt, organisation.timeZone)))
+    );
+  },
+  compare: (a, b) => byTime(b.createdAt, a.createdAt),
+  isFetchedAhead: ({ scope, day }, viewer) => scope !== 'all' && isRecent(day, viewer),
+};

@@ -1,0 +1,2 @@
+export { type AccountStorage, accountKey, accountStorage, parseStored } from './accountStorage';
+export { bestEffort } from './bestEffort';
