@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { MainNavigator } from './src/app/navigation/MainNavigator';
-import { allScreens } from './src/app/navigation/screens';
-import { Appearance } from './src/app/providers/Appearance';
-import { FeedbackProvider } from './src/shared';
+import { Root } from './src/app/Root';
+import { createAppStore } from './src/app/store';
+import { startAlertDelivery } from './src/services/push';
+
+// Outside React: on duty, Android keeps this code running after the screens are gone.
+const store = createAppStore();
+startAlertDelivery();
 
 export default function App(): ReactElement {
-  return (
-    <Appearance>
-      <FeedbackProvider>
-        <MainNavigator screens={allScreens} />
-      </FeedbackProvider>
-    </Appearance>
-  );
+  return <Root store={store} />;
 }

@@ -27,7 +27,9 @@ module.exports = (_env, { mode }) => {
       extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
       alias: {
         'react-native$': 'react-native-web',
-        // Paper tries these icon packages only when the one that we install is missing.
+        // Optional packages that Paper and the icon set look for, and work without.
+        '@react-native-vector-icons/get-image': false,
+        'expo-font': false,
         '@expo/vector-icons': false,
         'react-native-vector-icons': false,
       },

@@ -43,3 +43,5 @@ export {
 export { ScreenPlaceContext } from './navigation/screenPlace';
 export { ageText, clockText, durationText } from './time/durations';
 export { orgTime, OrgTimeContext, useOrgTime, type OrgTime } from './time/orgTime';
+export { UnreadBadge } from './components/UnreadBadge';
+export { productName, roleNames } from './names';

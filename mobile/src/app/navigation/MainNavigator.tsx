@@ -1,12 +1,18 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import type { ScreenEntry } from '../../shared';
+import { productName, type ScreenEntry } from '../../shared';
 import { navigationTheme, usePalette } from '../../theme';
-import { forgetAddress, linkingFor, productName } from './linking';
+import { forgetAddress, linkingFor } from './linking';
 import { ScreenHost } from './ScreenHost';
 import { TabBar, tabIcons } from './TabBar';
+
+export const mainNavigation = createNavigationContainerRef<ParamListBase>();
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -34,6 +40,7 @@ export function MainNavigator({ screens, children }: Props): ReactElement {
 
   return (
     <NavigationContainer
+      ref={mainNavigation}
       theme={theme}
       linking={linking}
       documentTitle={{ formatter: options => `${options?.title ?? 'Home'} · ${productName}` }}

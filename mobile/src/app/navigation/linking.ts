@@ -1,8 +1,12 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
+} from '@react-navigation/native';
 import { Platform } from 'react-native';
-import type { ScreenEntry } from '../../shared';
+import { productName, type ScreenEntry } from '../../shared';
 
-export const productName = 'ISP Field Workforce';
+type LinkedRoutes = { Tabs: NavigatorScreenParams<ParamListBase> };
 
 const basePath = 'app';
 
@@ -14,7 +18,7 @@ function pathsOf(entries: readonly ScreenEntry[]): Record<string, string> {
 export function linkingFor(
   tabs: readonly ScreenEntry[],
   stack: readonly ScreenEntry[],
-): LinkingOptions<ParamListBase> {
+): LinkingOptions<LinkedRoutes> {
   return {
     enabled: Platform.OS === 'web',
     prefixes: [],

@@ -1,4 +1,7 @@
 import type { ScreenEntry } from '../../shared';
+import { AlertsScreen } from './screens/AlertsScreen';
+
+export { useSystemNotifications } from './hooks/useSystemNotifications';
 
 declare global {
   interface AppRoutes {
@@ -6,4 +9,6 @@ declare global {
   }
 }
 
-export const alertsScreens: ScreenEntry[] = [];
+export const alertsScreens: ScreenEntry[] = [
+  { name: 'Alerts', path: 'alerts', title: 'Alerts', component: AlertsScreen },
+];

@@ -1,3 +1,6 @@
 import type { ScreenEntry } from '../../shared';
+import { OverviewScreen } from './screens/OverviewScreen';
 
-export const homeScreens: ScreenEntry[] = [];
+export const homeScreens: ScreenEntry[] = [
+  { name: 'Home', path: '', title: 'Home', component: OverviewScreen },
+];

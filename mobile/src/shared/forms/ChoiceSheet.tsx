@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
+import { Icon, type IconName } from '../components/Icon';
 import { ListRow } from '../components/rows';
 import { ErrorNotice } from '../feedback/Notice';
 import { Sheet } from '../feedback/Sheet';
@@ -13,6 +13,7 @@ export interface Choice<Value> {
   value: Value;
   label: string;
   meta?: string;
+  icon?: IconName;
 }
 
 export interface ChoiceSource<Value> {
@@ -86,6 +87,7 @@ export function ChoiceSheet<Value>({
           <ListRow
             title={item.label}
             meta={item.meta}
+            icon={item.icon}
             accessibilityLabel={item.value === value ? `${item.label}, chosen` : undefined}
             trailing={item.value === value && <Icon name="check" tone="accent" />}
             onPress={() => {

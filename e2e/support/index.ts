@@ -1,0 +1,3 @@
+export { launchChromium } from './chromium';
+export { Device, type DeviceOptions, type Position } from './device';
+export { setUpProduct } from './product';

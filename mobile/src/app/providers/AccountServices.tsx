@@ -1,0 +1,9 @@
+import { useSystemNotifications } from '../../features/alerts';
+import { usePrayerReminders } from '../../features/prayer';
+
+/** What runs with no screen of its own for as long as someone is signed in. */
+export function AccountServices(): null {
+  useSystemNotifications();
+  usePrayerReminders();
+  return null;
+}

@@ -1,0 +1,2 @@
+export { BiometricGateScreen } from './screens/BiometricGateScreen';
+export { SignInScreen } from './screens/SignInScreen';

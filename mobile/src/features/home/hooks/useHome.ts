@@ -1,0 +1,85 @@
+import { isManager, type Account } from '@workforce/domain';
+import { useHomeCounts, useUnreadAlerts } from '../../../services/records';
+import { useAccount } from '../../../services/session';
+import { useAppNavigation, useOpenTab, useRefreshOnReturn, type Count } from '../../../shared';
+import type { Shortcut } from '../components/Shortcuts';
+
+interface Home {
+  account: Account;
+  summary: ReturnType<typeof useHomeCounts>;
+  counts: Count[];
+  unread: number;
+  shortcuts: Shortcut[];
+  openAlerts: () => void;
+  refresh: () => Promise<unknown>;
+}
+
+export function useHome(): Home {
+  const account = useAccount();
+  const summary = useHomeCounts();
+  const unread = useUnreadAlerts();
+  const { navigate } = useAppNavigation();
+  const openTab = useOpenTab();
+  useRefreshOnReturn(summary.refresh);
+
+  const everyone: Shortcut[] = [
+    {
+      label: 'Collect payment',
+      icon: 'cash-plus',
+      tone: 'success',
+      onPress: () => navigate('CollectPayment'),
+    },
+    {
+      label: 'Raise a ticket',
+      icon: 'ticket-outline',
+      tone: 'accent',
+      onPress: () => navigate('TicketNew'),
+    },
+  ];
+  const byRole: Shortcut[] = isManager(account.user.role)
+    ? [
+        {
+          label: 'Team board',
+          icon: 'account-group-outline',
+          tone: 'info',
+          onPress: () => navigate('TeamBoard'),
+        },
+        {
+          label: 'Schedule a visit',
+          icon: 'calendar-plus',
+          tone: 'progress',
+          onPress: () => navigate('VisitEdit'),
+        },
+      ]
+    : [
+        { label: 'Wi-Fi scan', icon: 'wifi', tone: 'info', onPress: () => navigate('WifiScan') },
+        {
+          label: 'My collections',
+          icon: 'receipt-text-outline',
+          tone: 'progress',
+          onPress: () => navigate('Collections'),
+        },
+      ];
+
+  return {
+    account,
+    summary,
+    unread,
+    counts: [
+      {
+        label: 'Open tickets',
+        value: summary.data?.openTickets,
+        onPress: () => openTab('Tickets'),
+      },
+      { label: 'Visits today', value: summary.data?.visitsToday, onPress: () => openTab('Visits') },
+      {
+        label: 'Missing locations',
+        value: summary.data?.pendingTasks,
+        onPress: () => navigate('Locations'),
+      },
+    ],
+    shortcuts: [...everyone, ...byRole],
+    openAlerts: () => navigate('Alerts'),
+    refresh: summary.refresh,
+  };
+}

@@ -1,0 +1,2 @@
+export { pushChannel, startAlertDelivery } from './alertDelivery';
+export type { PushChannel } from './PushChannel';
