@@ -1,4 +1,11 @@
 import type { ScreenEntry } from '../../shared';
+import { SyncQueueScreen } from './screens/SyncQueueScreen';
+
+export { DataAgeLine } from './components/DataAgeLine';
+export { RejectedNotice } from './components/RejectedNotice';
+export { SignOutDialog } from './components/SignOutDialog';
+export { WaitingLine } from './components/WaitingLine';
+export { WaitingMark } from './components/WaitingMark';
 
 declare global {
   interface AppRoutes {
@@ -6,4 +13,6 @@ declare global {
   }
 }
 
-export const syncScreens: ScreenEntry[] = [];
+export const syncScreens: ScreenEntry[] = [
+  { name: 'SyncQueue', path: 'unsent', title: 'Unsent work', component: SyncQueueScreen },
+];
