@@ -14,5 +14,5 @@ declare global {
 }
 
 export const syncScreens: ScreenEntry[] = [
-  { name: 'SyncQueue', path: 'unsent', title: 'Unsent work', component: SyncQueueScreen },
+  { name: 'SyncQueue', path: 'sync', title: 'Sync', component: SyncQueueScreen },
 ];

@@ -1,4 +1,4 @@
-import type { VisitStatus } from '@workforce/domain';
+import { type Currency, type VisitStatus, moneyText } from '@workforce/domain';
 import type { OutboxItem } from './items';
 
 const VISIT_STEPS: Record<VisitStatus, string> = {
@@ -10,7 +10,7 @@ const VISIT_STEPS: Record<VisitStatus, string> = {
   cancelled: 'Cancel visit',
 };
 
-export function titleOf(item: OutboxItem): string {
+export function titleOf(item: OutboxItem, money: Currency): string {
   switch (item.kind) {
     case 'checkIn':
       return 'Check-in';
@@ -29,7 +29,7 @@ export function titleOf(item: OutboxItem): string {
     case 'visitTick':
       return `Checklist step ${item.body.index + 1} ${item.body.done ? 'done' : 'not done'}`;
     case 'collection':
-      return 'Payment';
+      return `Payment of ${moneyText(item.body.amountMinor, money)}`;
     case 'capture':
       return 'Customer location';
     case 'skip':

@@ -9,7 +9,9 @@ import {
   type TicketDetail,
   type TicketEvent,
   type Visit,
+  captureTask,
   dayOf,
+  skipTask,
   takeVisitStep,
 } from '@workforce/domain';
 import { type ItemOf, type OutboxItem, photosOf } from './items';
@@ -122,25 +124,20 @@ export const showVisit: Overlay<Visit> = (visit, items, account) => ({
   waiting: items.length > 0,
 });
 
-export const showTask: Overlay<LocationTask> = (task, items, { user }) => {
-  const item = items[items.length - 1];
-  if (item?.kind !== 'capture') {
-    return { ...task, status: item ? 'skipped' : task.status, waiting: Boolean(item) };
+function taskChange(task: LocationTask, item: OutboxItem, { user }: Account): LocationTask {
+  // It was allowed when it was queued, whatever the task has become since.
+  const pending = { status: 'pending' } as const;
+  if (item.kind === 'capture') {
+    const customer = { ...task.customer, lat: item.body.lat, lng: item.body.lng };
+    return { ...task, ...captureTask(pending, item.body, user, item.at), customer };
   }
-  const { lat, lng, accuracyM = null, placedByHand = false } = item.body;
-  return {
-    ...task,
-    status: 'captured',
-    customer: { ...task.customer, lat, lng },
-    capturedLat: lat,
-    capturedLng: lng,
-    capturedAccuracyM: placedByHand ? null : accuracyM,
-    placedByHand,
-    capturedBy: user.id,
-    capturedAt: item.at,
-    waiting: true,
-  };
-};
+  return item.kind === 'skip' ? { ...task, ...skipTask(pending, item.body, user, item.at) } : task;
+}
+
+export const showTask: Overlay<LocationTask> = (task, items, account) => ({
+  ...items.reduce((now, item) => taskChange(now, item, account), task),
+  waiting: items.length > 0,
+});
 
 export const showCollection: Overlay<Collection, ShownCollection> = (collection, items) => ({
   ...collection,

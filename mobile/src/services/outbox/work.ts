@@ -1,6 +1,6 @@
 import {
   type Account,
-  CAPTURE_ACCURACY_M,
+  type CapturedPlace,
   CHECK_IN_ACCURACY_M,
   type Customer,
   type DutySession,
@@ -15,12 +15,16 @@ import {
   type Visit,
   type VisitStep,
   captureSchema,
+  captureTask,
+  checkCollectionAmount,
   checkTicketMove,
   fixSchema,
   newCollectionSchema,
   pointSchema,
   refuse,
+  remainingDue,
   skipSchema,
+  skipTask,
   takeVisitStep,
   tickVisitChecklist,
   ticketNoteSchema,
@@ -52,7 +56,7 @@ export type Work =
   | {
       kind: 'capture';
       task: LocationTask;
-      place: Point & Partial<Fix> & { placedByHand?: boolean };
+      place: CapturedPlace;
     }
   | { kind: 'skip'; task: LocationTask; reason?: string };
 
@@ -142,6 +146,7 @@ function draftVisit(work: WorkOf<'visitStep' | 'visitTick'>, now: Moment): Draft
 function draftCollection(work: WorkOf<'collection'>, now: Moment): Draft {
   const { id: customerId, name, accountNo, balanceDueMinor } = work.customer;
   const body = collectionFields.parse({ ...work, customerId });
+  checkCollectionAmount(body.amountMinor, now.account.organisation);
   const unsent = now.state.outbox.items.reduce(
     (sum, item) =>
       item.kind === 'collection' && !item.rejection && item.body.customerId === customerId
@@ -149,7 +154,7 @@ function draftCollection(work: WorkOf<'collection'>, now: Moment): Draft {
         : sum,
     0,
   );
-  const remainingDueMinor = Math.max(0, balanceDueMinor - unsent - body.amountMinor);
+  const remainingDueMinor = remainingDue(balanceDueMinor, unsent + body.amountMinor);
   const receipt = { accountNo, remainingDueMinor };
   return { kind: work.kind, recordId: now.id, subject: name, body, receipt };
 }
@@ -158,16 +163,13 @@ function draftTask(work: WorkOf<'capture' | 'skip'>, now: Moment): Draft {
   const { id, customer } = work.task;
   const about = { recordId: id, subject: customer.name };
   const task = showTask(held(now, 'task', id) ?? work.task, waitingOn(now, id), now.account);
-  if (task.status === 'captured') {
-    throw new Refusal(409, 'illegal_move', 'This location is already captured');
-  }
   if (work.kind === 'skip') {
-    return { kind: work.kind, ...about, body: skipFields.parse(work) };
+    const body = skipFields.parse(work);
+    skipTask(task, body, now.account.user, now.at);
+    return { kind: work.kind, ...about, body };
   }
   const body = captureFields.parse(work.place);
-  if ((body.accuracyM ?? 0) > CAPTURE_ACCURACY_M) {
-    throw refuse.poorAccuracy(body.accuracyM ?? 0, CAPTURE_ACCURACY_M);
-  }
+  captureTask(task, body, now.account.user, now.at);
   return { kind: work.kind, ...about, body };
 }
 

@@ -152,7 +152,12 @@ async function fetchCounts(scope: AccountScope): Promise<void> {
 }
 
 async function fetchTasks(scope: AccountScope): Promise<void> {
-  const read = (): Promise<Page<Records['task']>> => list(scope, 'task', { status: 'pending' });
+  const read = async (): Promise<Page<Records['task']>> => {
+    const all = await list(scope, 'task', {});
+    // Among thousands that are nobody's, one's own must not be the ones left out.
+    const own = all.nextCursor ? (await list(scope, 'task', { scope: 'mine' })).items : [];
+    return { ...all, items: [...all.items, ...own] };
+  };
   await sweep(scope, 'task', read, (task, viewer) => taskRules.matches(task, {}, viewer));
   await fetchCounts(scope);
 }
@@ -173,7 +178,7 @@ export const FETCH_AHEAD: Record<Kind, (scope: AccountScope) => Promise<void>> =
       scope,
       'collection',
       () => list(scope, 'collection', { scope: 'mine', limit: RECENT_COLLECTIONS }),
-      (collection, viewer) => collectionRules.matches(collection, {}, viewer),
+      (collection, viewer) => collectionRules.matches(collection, { scope: 'mine' }, viewer),
     ),
   team: scope =>
     sweep(

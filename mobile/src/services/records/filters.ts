@@ -6,7 +6,7 @@ import {
   type CollectionQuery,
   type DutySession,
   type LocationTask,
-  type TaskStatus,
+  type TaskQuery,
   type Ticket,
   type TicketQuery,
   UNFINISHED_VISIT_STATUSES,
@@ -15,6 +15,7 @@ import {
   addDays,
   dayOf,
   isManager,
+  maySeeTask,
 } from '@workforce/domain';
 
 export interface SessionFilter {
@@ -24,7 +25,7 @@ export interface SessionFilter {
 }
 export type TicketFilter = Partial<TicketQuery>;
 export type VisitFilter = Partial<VisitQuery>;
-export type TaskFilter = { status?: TaskStatus; assigneeId?: string; limit?: number };
+export type TaskFilter = Partial<TaskQuery>;
 export type CollectionFilter = Partial<CollectionQuery>;
 
 export interface Viewer extends Account {
@@ -103,25 +104,30 @@ export const visitRules: ListRules<VisitFilter, Visit> = {
 };
 
 export const taskRules: ListRules<TaskFilter, LocationTask> = {
-  matches: (task, filter) =>
+  matches: (task, filter, { user }) =>
     task.status === (filter.status ?? 'pending') &&
-    fits<string | null>(filter.assigneeId, task.assigneeId),
-  compare: (a, b) => a.customer.name.localeCompare(b.customer.name),
+    (filter.scope === 'mine' ? task.assigneeId === user.id : maySeeTask(task, user)) &&
+    fits(filter.customerId, task.customerId),
+  compare: (a, b) => byTime(b.changedAt, a.changedAt),
   isFetchedAhead: ({ status }) => fits(status, 'pending'),
 };
 
+/** A manager's list is everyone's unless it asks for their own. */
+const isOwnList = ({ scope }: CollectionFilter, { user }: Viewer): boolean =>
+  scope === 'mine' || !isManager(user.role);
+
 export const collectionRules: ListRules<CollectionFilter, Collection> = {
-  matches(collection, filter, { user, organisation }) {
-    if (filter.scope === 'all' && collection.syncState !== 'synced') {
+  matches(collection, filter, viewer) {
+    const own = isOwnList(filter, viewer);
+    if (!own && collection.syncState !== 'synced') {
       return false;
     }
     return (
       collection.syncState === 'rejected' ||
-      ((filter.scope === 'all' || collection.collectorId === user.id) &&
-        fits(filter.collectorId, collection.collectorId) &&
-        fits(filter.day, dayOf(collection.createdAt, organisation.timeZone)))
+      (fits(own ? viewer.user.id : filter.collectorId, collection.collectorId) &&
+        fits(filter.day, dayOf(collection.createdAt, viewer.organisation.timeZone)))
     );
   },
   compare: (a, b) => byTime(b.createdAt, a.createdAt),
-  isFetchedAhead: ({ scope, day }, viewer) => scope !== 'all' && isRecent(day, viewer),
+  isFetchedAhead: (filter, viewer) => isOwnList(filter, viewer) && isRecent(filter.day, viewer),
 };

@@ -11,7 +11,7 @@ import {
   showTicket,
   titleOf,
 } from '../outbox';
-import { useAppSelector } from '../state';
+import { useAccount, useAppSelector } from '../state';
 import type {
   CollectionFilter,
   SessionFilter,
@@ -92,13 +92,14 @@ export interface Rejection {
 /** The server's refusals of queued work on one record. */
 export function useRejections(recordId: string): Rejection[] {
   const actions = useAppSelector(selectActions);
+  const { organisation } = useAccount();
   return useMemo(
     () =>
       actions.flatMap(item =>
         item.recordId === recordId && item.rejection
-          ? [{ id: item.id, title: titleOf(item), reason: item.rejection.message }]
+          ? [{ id: item.id, title: titleOf(item, organisation), reason: item.rejection.message }]
           : [],
       ),
-    [actions, recordId],
+    [actions, organisation, recordId],
   );
 }

@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@workforce/domain';
-import { AppState } from 'react-native';
-import { type EventChannel, type SagaIterator, eventChannel } from 'redux-saga';
+import { type SagaIterator, eventChannel } from 'redux-saga';
 import { call, delay, race, take } from 'redux-saga/effects';
 import { linkLost, linkRecovered } from '../api';
 import { ALL_KINDS, type Kind } from '../copy';
+import { isInForeground, onForeground } from '../device/appState';
 import { connectivity } from '../device/connectivity';
 import { flushOutbox } from '../outbox';
 import { refreshAccount } from '../session';
@@ -31,13 +31,6 @@ function isDue(scope: AccountScope, kind: Kind): boolean {
   return !isLoading && (isError || isOlder(state.copy.sweeps[kind]?.at, REFRESH_AFTER_MS[kind]));
 }
 
-function foregroundings(): EventChannel<true> {
-  return eventChannel(emit => {
-    const watch = AppState.addEventListener('change', state => state === 'active' && emit(true));
-    return () => watch.remove();
-  });
-}
-
 /** The phone's word on its network is a hint to try again, never a reason not to try. */
 function followConnectivity(scope: AccountScope): () => void {
   let first = true;
@@ -60,7 +53,7 @@ async function startFetchingAhead(): Promise<void> {
 }
 
 export function* keepCopyFresh(scope: AccountScope): SagaIterator {
-  const returns = foregroundings();
+  const returns = eventChannel<true>(emit => onForeground(() => emit(true)));
   const stopFollowing = followConnectivity(scope);
   let accountAt: number | undefined;
   const checkAccount = async (): Promise<void> => {
@@ -76,7 +69,7 @@ export function* keepCopyFresh(scope: AccountScope): SagaIterator {
         recovered: take(linkRecovered.type),
         tick: delay(MINUTE_MS),
       });
-      if (tick && AppState.currentState === 'background') {
+      if (tick && !isInForeground()) {
         continue;
       }
       if (!tick) {

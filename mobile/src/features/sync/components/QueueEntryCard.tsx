@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type ItemKind, mayDiscard, titleOf, typedTextOf } from '../../../services/outbox';
+import { useAccount } from '../../../services/session';
 import {
   ActionButton,
   AppText,
@@ -36,9 +37,10 @@ interface Props {
 export function QueueEntryCard({ entry: { item, count }, actions }: Props): ReactElement {
   const styles = useStyles();
   const { dayAndTime } = useOrgTime();
+  const { organisation } = useAccount();
   const { rejection } = item;
   const text = typedTextOf(item);
-  const title = item.kind === 'ping' ? counted(count, 'position') : titleOf(item);
+  const title = item.kind === 'ping' ? counted(count, 'position') : titleOf(item, organisation);
   return (
     <RecordCard
       icon={ICONS[item.kind]}
