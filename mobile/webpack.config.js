@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
@@ -60,7 +61,11 @@ module.exports = (_env, { mode }) => {
         'process.env.JEST_WORKER_ID': 'undefined',
       }),
       new webpack.IgnorePlugin({ resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/ }),
-      new HtmlWebpackPlugin({ template: 'public/index.html', favicon: 'public/favicon.svg' }),
+      new HtmlWebpackPlugin({
+        // As content, since the plugin's template compiler crashes webpack's watch mode.
+        templateContent: readFileSync(here('public/index.html'), 'utf8'),
+        favicon: here('public/favicon.svg'),
+      }),
     ],
     stats: 'errors-warnings',
   };

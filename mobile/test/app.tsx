@@ -80,6 +80,10 @@ export function testApp(account: Account = anAccount()) {
       const buttons = await screen.findAllByRole('button', { name });
       await act(async () => void fireEvent.press(buttons.at(-1)!));
     },
+    async flip(name: string) {
+      const toggle = await screen.findByRole('switch', { name, disabled: false });
+      await act(async () => void fireEvent.press(toggle));
+    },
     async type(label: string, text: string) {
       const input = await screen.findByLabelText(label);
       await act(async () => fireEvent.changeText(input, text));

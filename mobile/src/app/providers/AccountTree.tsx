@@ -11,7 +11,7 @@ export function AccountTree({ account }: { account: Account }): ReactElement {
   const { timeZone } = account.organisation;
   const time = useMemo(() => orgTime(timeZone), [timeZone]);
   const screens = useMemo(
-    () => allScreens.filter(({ access = 'staff' }) => hasRank(role, access)),
+    () => allScreens.filter(({ access }) => !access || hasRank(role, access)),
     [role],
   );
   return (
