@@ -1,4 +1,4 @@
-import umalqura from '@umalqura/core';
+import { CalendarDate, IslamicUmalquraCalendar, toCalendar } from '@internationalized/date';
 import { CalculationMethod, Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
 import type { CalculationParameters } from 'adhan';
 import moment from 'moment-timezone';
@@ -32,8 +32,8 @@ export function isHighLatitude(lat: number): boolean {
 
 /** A Hijri day starts at sunset, so tonight belongs to tomorrow's date. */
 function isRamadanNight(date: Date): boolean {
-  const tomorrow = new Date(date.getFullYear(), date.getMonth(), date.getDate() + 1, 12);
-  return umalqura(tomorrow).hm === RAMADAN;
+  const today = new CalendarDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
+  return toCalendar(today.add({ days: 1 }), new IslamicUmalquraCalendar()).month === RAMADAN;
 }
 
 function parametersFor(context: PrayerContext, date: Date): CalculationParameters {
