@@ -1,1 +1,4 @@
+export * from './edits';
+export * from './refusals';
 export * from './schemas';
+export * from './search';

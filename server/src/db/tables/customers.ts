@@ -12,6 +12,11 @@ export interface CustomerTables {
     lng: number | null;
     balanceDueMinor: Generated<number>;
     active: Generated<boolean>;
+    /** The search terms, each after a space. */
+    searchText: Generated<string>;
+    /** Every write sets this to `next_customer_revision()`, or phones never see the change. */
+    revision: Generated<number>;
     updatedAt: string;
   };
+  customerTerms: TenantRow & { term: string; partner: string; customerId: string; head: boolean };
 }

@@ -1,3 +1,3 @@
-import type { Route } from '../../http';
-
-export const customerRoutes: Route[] = [];
+export { CUSTOMER_COLUMNS, lockCustomer, requireCustomer } from './queries';
+export { customerRoutes } from './routes';
+export { type SavedCustomer, addCustomer, adjustBalance, saveCustomers } from './writes';
