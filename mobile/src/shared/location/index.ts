@@ -1,0 +1,5 @@
+export { FixProgress } from './FixProgress';
+export { LocationNeeded, type LocationObstacle } from './LocationNeeded';
+export { PlaceMap } from './PlaceMap';
+export { coordinatesText, distanceText, roundLength } from './placeText';
+export { useFixRequest, type FixRequester, type FixState } from './useFixRequest';
