@@ -50,3 +50,23 @@ export const collectionQuerySchema = pageQuerySchema.extend({
   collectorId: idSchema.optional(),
 });
 export type CollectionQuery = z.infer<typeof collectionQuerySchema>;
+
+export const dayTotalsQuerySchema = collectionQuerySchema.pick({
+  scope: true,
+  day: true,
+  collectorId: true,
+});
+export type DayTotalsQuery = z.infer<typeof dayTotalsQuerySchema>;
+
+const takingsSchema = z.object({
+  count: z.number().int(),
+  totalMinor: z.number().int(),
+  cashMinor: z.number().int(),
+});
+export type Takings = z.infer<typeof takingsSchema>;
+
+export const dayTotalsSchema = takingsSchema.extend({
+  day: daySchema,
+  collectors: z.array(takingsSchema.extend({ collectorId: idSchema, collectorName: z.string() })),
+});
+export type DayTotals = z.infer<typeof dayTotalsSchema>;

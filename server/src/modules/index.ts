@@ -11,7 +11,7 @@ import { operatorRoutes } from './operator';
 import { organisationRoutes } from './organisation';
 import { photoJobs, photoRoutes } from './photos';
 import { staffRoutes } from './staff';
-import { taskRoutes } from './tasks';
+import { taskJobs, taskRoutes } from './tasks';
 import { teamRoutes } from './teams';
 import { ticketRoutes } from './tickets';
 import { visitRoutes } from './visits';
@@ -36,4 +36,4 @@ export function moduleRoutes(): Route[] {
   ];
 }
 
-export const MODULE_JOBS: Job[] = [...dutyJobs, ...photoJobs];
+export const MODULE_JOBS: Job[] = [...dutyJobs, ...photoJobs, ...taskJobs];

@@ -1,1 +1,61 @@
-export default ``;
+import { tenantTable } from './walls';
+
+export default `
+${tenantTable(
+  'collections',
+  `id uuid not null,
+  receipt_no text not null,
+  customer_id uuid not null,
+  customer_name text not null,
+  account_no text not null,
+  collector_id uuid not null,
+  collector_name text not null,
+  amount_minor bigint not null check (amount_minor > 0),
+  currency text not null,
+  method text not null check (method in ('cash', 'other')),
+  note text,
+  remaining_due_minor bigint not null,
+  created_at timestamptz(3) not null,
+  received_at timestamptz(3) not null,
+  recorded_offline boolean not null,
+  primary key (org_id, id),
+  unique (org_id, receipt_no),
+  foreign key (org_id, customer_id) references customers,
+  foreign key (org_id, collector_id) references users`,
+)}
+create index on collections (org_id, created_at, id);
+create index on collections (org_id, collector_id, created_at, id);
+
+${tenantTable(
+  'location_tasks',
+  `id uuid not null default gen_random_uuid(),
+  customer_id uuid not null,
+  assignee_id uuid,
+  status text not null default 'pending' check (status in ('pending', 'captured', 'skipped')),
+  changed_at timestamptz(3) not null,
+  captured_lat double precision,
+  captured_lng double precision,
+  captured_accuracy_m double precision,
+  placed_by_hand boolean not null default false,
+  mocked boolean not null default false,
+  recorded_offline boolean not null default false,
+  captured_by uuid,
+  captured_by_name text,
+  captured_at timestamptz(3),
+  skipped_by uuid,
+  skipped_by_name text,
+  skipped_at timestamptz(3),
+  skip_reason text,
+  primary key (org_id, id),
+  foreign key (org_id, customer_id) references customers,
+  foreign key (org_id, assignee_id) references users,
+  foreign key (org_id, captured_by) references users,
+  foreign key (org_id, skipped_by) references users`,
+)}
+create unique index on location_tasks (org_id, customer_id) where status <> 'captured';
+create index on location_tasks (org_id, customer_id) where status = 'captured';
+create index on location_tasks (org_id, status, changed_at, id);
+create index on location_tasks (org_id, status, changed_at, id) where assignee_id is null;
+create index on location_tasks (org_id, assignee_id, status, changed_at, id)
+  where assignee_id is not null;
+`;

@@ -1,3 +1,1 @@
-import type { Route } from '../../http';
-
-export const collectionRoutes: Route[] = [];
+export { collectionRoutes } from './routes';

@@ -1,3 +1,3 @@
-import type { Route } from '../../http';
-
-export const taskRoutes: Route[] = [];
+export { countPendingTasks } from './queries';
+export { taskRoutes } from './routes';
+export { syncLocationTasks, taskJobs } from './upkeep';

@@ -1,0 +1,132 @@
+import {
+  type Actor,
+  type Customer,
+  type LocationTask,
+  type Page,
+  type Point,
+  type TaskQuery,
+  idSchema,
+  instantSchema,
+  isManager,
+  refuse,
+  toInstant,
+} from '@workforce/domain';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { z } from 'zod';
+import { type Tables, type Tx, readCursor, toPage } from '../../db';
+
+const CURSOR = z.tuple([instantSchema, idSchema]);
+
+const COLUMNS = [
+  'id',
+  'customerId',
+  'assigneeId',
+  'status',
+  'changedAt',
+  'capturedLat',
+  'capturedLng',
+  'capturedAccuracyM',
+  'placedByHand',
+  'mocked',
+  'recordedOffline',
+  'capturedBy',
+  'capturedByName',
+  'capturedAt',
+  'skippedBy',
+  'skippedByName',
+  'skippedAt',
+  'skipReason',
+] as const;
+
+const customer = sql<Customer>`(
+  select json_build_object('id', c.id, 'orgId', c.org_id, 'name', c.name, 'accountNo', c.account_no,
+    'phone', c.phone, 'addressText', c.address_text, 'lat', c.lat, 'lng', c.lng,
+    'balanceDueMinor', c.balance_due_minor, 'active', c.active)
+  from customers c where c.id = customer_id)`;
+
+const assigneeName = sql<string | null>`(select u.name from users u where u.id = assignee_id)`;
+
+type Tasks<Row> = SelectQueryBuilder<Tables, 'locationTasks', Row>;
+
+function tasks(tx: Tx): Tasks<LocationTask> {
+  return tx
+    .selectFrom('locationTasks')
+    .select(COLUMNS)
+    .select([customer.as('customer'), assigneeName.as('assigneeName')]);
+}
+
+/** What a person may see, in parts that each read one index in order. */
+function visibleParts<Row>(all: Tasks<Row>, actor: Actor, scope?: 'mine' | 'all'): Tasks<Row>[] {
+  const assigned = all.where('assigneeId', '=', actor.id);
+  if (scope === 'mine') {
+    return [assigned];
+  }
+  return isManager(actor.role) ? [all] : [assigned, all.where('assigneeId', 'is', null)];
+}
+
+export async function listTasks(
+  tx: Tx,
+  actor: Actor,
+  { status, scope, customerId, limit, cursor }: TaskQuery,
+): Promise<Page<LocationTask>> {
+  const last = readCursor(cursor, CURSOR);
+  const matching = tasks(tx)
+    .where(row => row.and({ status, customerId }))
+    .where(last ? sql<boolean>`(changed_at, id) < (${last[0]}, ${last[1]})` : sql.lit(true))
+    .orderBy('changedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+  const { rows } = await sql<LocationTask>`
+    select * from (${sql.join(visibleParts(matching, actor, scope), sql` union all `)}) as parts
+    order by changed_at desc, id desc limit ${limit + 1}`.execute(tx);
+  return toPage(rows, limit, task => [task.changedAt, task.id]);
+}
+
+export async function countPendingTasks(tx: Tx, actor: Actor): Promise<number> {
+  const pending = tx
+    .selectFrom('locationTasks')
+    .select(row => row.fn.countAll<number>().as('count'))
+    .where('status', '=', 'pending');
+  const { rows } = await sql<{ count: number }>`
+    select ${sql.join(visibleParts(pending, actor), sql` + `)} as count`.execute(tx);
+  return rows[0]!.count;
+}
+
+/** Any task of the organisation; the caller decides who may see it. */
+export function readTask(tx: Tx, id: string): Promise<LocationTask> {
+  return tasks(tx)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => refuse.notFound('Task'));
+}
+
+/** Whatever changes a customer's task holds that customer's row, as an edit or an import does. */
+export async function lockTask(tx: Tx, id: string): Promise<LocationTask> {
+  await tx
+    .selectFrom('customers')
+    .select('id')
+    .where('id', '=', tx.selectFrom('locationTasks').select('customerId').where('id', '=', id))
+    .forNoKeyUpdate()
+    .execute();
+  return readTask(tx, id);
+}
+
+export async function changeTask(
+  tx: Tx,
+  id: string,
+  changes: Partial<Omit<LocationTask, 'customer' | 'assigneeName'>>,
+): Promise<void> {
+  await tx.updateTable('locationTasks').set(changes).where('id', '=', id).execute();
+}
+
+export async function placeCustomer(
+  tx: Tx,
+  customerId: string,
+  { lat, lng }: Point,
+  now: number,
+): Promise<void> {
+  await tx
+    .updateTable('customers')
+    .set({ lat, lng, revision: sql`next_customer_revision()`, updatedAt: toInstant(now) })
+    .where('id', '=', customerId)
+    .execute();
+}
