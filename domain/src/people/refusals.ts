@@ -41,3 +41,14 @@ export const refusePeople = {
   inactiveUser: (name: string): Refusal =>
     new Refusal(422, 'user_disabled', `${name}'s account is disabled`),
 };
+
+export const refuseOperator = {
+  chooseOwner: (owners: string[]): Refusal =>
+    new Refusal(409, 'choose_owner', `Name one of the active owners: ${owners.join(', ')}`),
+  organisationExists: (): Refusal =>
+    new Refusal(409, 'organisation_exists', 'This organisation is already on the server'),
+  damagedArchive: (cause: string): Refusal =>
+    new Refusal(422, 'damaged_archive', `The archive is damaged, or is not an export: ${cause}`),
+  newerArchive: (): Refusal =>
+    new Refusal(422, 'newer_archive', 'A newer release wrote this archive. Upgrade the server'),
+};

@@ -1,6 +1,7 @@
 import type { Gate, Gatekeeper, TokenHolder } from './gate';
 import { CROSSING_ROLE } from './migrations/walls';
 import { type Query, prepared } from './prepared';
+import type { Tx } from './queryBuilder';
 
 export interface SignInCandidate {
   orgId: string;
@@ -81,6 +82,11 @@ export class Crossings {
   /** A gate opened without a token: by sign-in, the jobs and the operator. */
   gateOf(orgId: string): Gate {
     return this.keeper.forOrganisation(orgId);
+  }
+
+  /** The operator's export. */
+  snapshotOf<Result>(orgId: string, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    return this.keeper.snapshot(orgId, work);
   }
 
   private read<Row>(lane: string, query: Query<Row>): Promise<Row[]> {

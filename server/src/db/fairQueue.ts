@@ -3,6 +3,7 @@ import { refuse } from '@workforce/domain';
 interface Lane {
   key: string;
   running: number;
+  pauses: number;
   waiting: Array<() => void>;
   /** Milliseconds of slot time that the lane may still use at full speed. */
   credit: number;
@@ -59,10 +60,23 @@ export class FairQueue {
     }
   }
 
+  /** Starts nothing new in a lane until the work is done. */
+  async whilePaused<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
+    const lane = this.lane(key);
+    lane.pauses += 1;
+    try {
+      return await work();
+    } finally {
+      lane.pauses -= 1;
+      this.dispatch();
+    }
+  }
+
   private lane(key: string): Lane {
     let lane = this.lanes.get(key);
     if (!lane) {
-      lane = { key, running: 0, waiting: [], credit: MAX_CREDIT_MS, creditAt: performance.now() };
+      const creditAt = performance.now();
+      lane = { key, running: 0, pauses: 0, waiting: [], credit: MAX_CREDIT_MS, creditAt };
       this.lanes.set(key, lane);
     }
     return lane;
@@ -107,7 +121,7 @@ export class FairQueue {
       const restMs = this.restMs(lane);
       if (restMs > 0) {
         wakeInMs = Math.min(wakeInMs, restMs);
-      } else if (lane.running < this.slotsPerLane) {
+      } else if (lane.running < this.slotsPerLane && lane.pauses === 0) {
         this.free -= 1;
         lane.running += 1;
         lane.waiting.shift()!();
@@ -129,7 +143,8 @@ export class FairQueue {
     }
     this.sweptAt = now;
     for (const lane of this.lanes.values()) {
-      if (lane.running + lane.waiting.length === 0 && now - lane.creditAt > RECENT_MS) {
+      const idle = lane.running + lane.pauses + lane.waiting.length === 0;
+      if (idle && now - lane.creditAt > RECENT_MS) {
         this.lanes.delete(lane.key);
       }
     }

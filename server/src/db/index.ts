@@ -1,8 +1,9 @@
 export { isRepeat } from './actions';
 export { nextNumber } from './counters';
 export type { Crossings, DueSession, OrganisationEntry, SignInCandidate } from './crossings';
-export { brokenConstraint } from './engines/engine';
+export { brokenConstraint, errorCode } from './engines/engine';
 export type { Gate } from './gate';
+export { MIGRATIONS } from './migrations';
 export { readCursor, toPage, writeCursor } from './paging';
 export { type Query, prepared } from './prepared';
 export type { Tx } from './queryBuilder';
