@@ -7,6 +7,8 @@ export interface Currency {
   currencyDecimals: number;
 }
 
+export type DecimalMark = '.' | ',';
+
 /** Whole numbers of up to 15 digits are exact in JavaScript. */
 const MAX_DIGITS = 15;
 const MAX_TEXT_LENGTH = 64;
@@ -31,20 +33,24 @@ function tidy(text: string, currency: string): string {
     .replace(new RegExp(` ?(?:${sign}|/[-=])$`, 'i'), '');
 }
 
-function split(text: string, decimals: number): { whole: string; fraction: string } {
+function split(
+  text: string,
+  decimals: number,
+  mark?: DecimalMark,
+): { whole: string; fraction: string } {
   const digitsOf = (part: string): string => part.replace(/\D/g, '');
-  // "1.500" is fifteen hundred only in a currency that has no decimals.
-  const mayBeDecimal = decimals > 0 && /^\d+\.\d+$/.test(text);
-  if (/^\d+$/.test(text) || (GROUPED.test(text) && !mayBeDecimal)) {
+  // With no mark given, "1.500" is fifteen hundred only in a currency that has no decimals.
+  const hasPoint = mark ? text.includes(mark) : decimals > 0 && /^\d+\.\d+$/.test(text);
+  if (/^\d+$/.test(text) || (GROUPED.test(text) && !hasPoint)) {
     return { whole: digitsOf(text), fraction: '' };
   }
   const [, whole = '', point = '', fraction = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
   const wholeReads = /^\d*$/.test(whole) || (GROUPED.test(whole) && !whole.includes(point));
-  if (!wholeReads || whole + fraction === '') {
+  if (!wholeReads || whole + fraction === '' || point !== (mark ?? point)) {
     throw refuseMoney.unreadable();
   }
   // Zeros beyond the last decimal change nothing, unless they might be meant as thousands.
-  const mayBeThousands = fraction.length === 3;
+  const mayBeThousands = !mark && fraction.length === 3;
   const excess = fraction.slice(decimals);
   if (/[1-9]/.test(excess) || (excess !== '' && mayBeThousands)) {
     throw refuseMoney.tooFine(decimals);
@@ -54,14 +60,18 @@ function split(text: string, decimals: number): { whole: string; fraction: strin
 
 /**
  * Reads an amount as people write it into whole minor units, which may be zero or negative.
- * Throws a 422 refusal with the reason.
+ * Give `mark` when the source's decimal mark is known. Throws a 422 refusal with the reason.
  */
-export function parseAmount(text: string, { currency, currencyDecimals }: Currency): number {
+export function parseAmount(
+  text: string,
+  { currency, currencyDecimals }: Currency,
+  mark?: DecimalMark,
+): number {
   if (text.length > MAX_TEXT_LENGTH) {
     throw refuseMoney.unreadable();
   }
   const signed = tidy(text, currency);
-  const { whole, fraction } = split(signed.replace(/^[-+] ?/, ''), currencyDecimals);
+  const { whole, fraction } = split(signed.replace(/^[-+] ?/, ''), currencyDecimals, mark);
   const digits = (whole + fraction.padEnd(currencyDecimals, '0')).replace(/^0+/, '');
   if (digits.length > MAX_DIGITS) {
     throw refuseMoney.tooManyDigits();

@@ -70,6 +70,13 @@ describe('reading an amount', () => {
     expect(() => parseCollectionAmount(text, money)).toThrow(reason);
   });
 
+  test('a known decimal mark leaves nothing to guess', () => {
+    expect(parseAmount('1.500', BDT, '.')).toBe(150);
+    expect(parseAmount('1.500', BDT, ',')).toBe(150_000);
+    expect(parseAmount('1,500', KWD, ',')).toBe(1500);
+    expect(() => parseAmount('15,50', BDT, '.')).toThrow('in digits');
+  });
+
   test('reads back whatever it wrote, in any digits', () => {
     const zeros = fc.constantFrom(0x30, 0x660, 0x9e6);
     fc.assert(

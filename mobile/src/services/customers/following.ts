@@ -1,0 +1,66 @@
+import { type Account, customerFeedSchema } from '@workforce/domain';
+import { request } from '../api';
+import { onForeground } from '../device/appState';
+import { whileSignedIn } from '../session';
+import { type RootState, requireScope, watchState } from '../state';
+import { accountStorage } from '../storage';
+import { CustomerCopy, type CopyState } from './customerCopy';
+
+/** About 200 kB, which a poor link can still fetch before the request times out. */
+const PAGE_SIZE = 1000;
+
+let copy: CustomerCopy | null = null;
+let state: CopyState | null = null;
+const listeners = new Set<() => void>();
+
+function show(next: CopyState | null): void {
+  state = next;
+  listeners.forEach(listener => listener());
+}
+
+export const readCopyState = (): CopyState | null => state;
+
+export function watchCopyState(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Asks the server for what has changed. Never rejects. */
+export async function refreshCustomers(): Promise<void> {
+  await copy?.refresh();
+}
+
+/** A payment that reaches the server changes a balance. */
+const unsentPayments = ({ outbox }: RootState): number =>
+  outbox.items.filter(item => item.kind === 'collection').length;
+
+function follow(account: Account): () => void {
+  const scope = requireScope();
+  copy = new CustomerCopy({
+    organisation: account.organisation,
+    storage: accountStorage(account, 'cache'),
+    fetchChanges: since =>
+      request(
+        {
+          url: '/customers/changes',
+          params: { since, limit: PAGE_SIZE },
+          reply: customerFeedSchema,
+        },
+        scope,
+      ),
+    signal: scope.signal,
+    onChange: show,
+  });
+  const stops = [
+    watchState(({ link }) => link.recoveries, refreshCustomers),
+    watchState(unsentPayments, refreshCustomers),
+    onForeground(refreshCustomers),
+  ];
+  return () => {
+    stops.forEach(stop => stop());
+    copy = null;
+    show(null);
+  };
+}
+
+export const keepCustomersFresh = (): (() => void) => whileSignedIn(follow);

@@ -1,0 +1,2 @@
+export { refreshCustomers } from './following';
+export { type CustomerMatches, useCustomer, useCustomerCopy, useCustomerMatches } from './hooks';

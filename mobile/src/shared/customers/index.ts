@@ -1,0 +1,2 @@
+export { CustomerField } from './CustomerField';
+export { CustomerSheet } from './CustomerSheet';
