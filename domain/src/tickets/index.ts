@@ -1,2 +1,5 @@
+export * from './access';
 export * from './moves';
+export * from './photos';
 export * from './schemas';
+export * from './timeline';

@@ -21,7 +21,6 @@ export const PRIORITIES = ['low', 'normal', 'high', 'urgent'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
 export const MAX_NOTE_PHOTOS = 3;
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 /** A row of a ticket list. */
 export const ticketSchema = z.object({
@@ -61,7 +60,11 @@ export const ticketDetailSchema = ticketSchema.extend({
   customer: customerSchema,
   assigneeName: z.string().nullable(),
   teamName: z.string(),
+  raisedBy: idSchema,
+  raisedByName: z.string(),
   events: z.array(ticketEventSchema),
+  /** The answer to one who may no longer see the ticket: only what they knew and wrote. */
+  withdrawn: z.literal(true).optional(),
 });
 export type TicketDetail = z.infer<typeof ticketDetailSchema>;
 
@@ -78,7 +81,7 @@ export const newTicketSchema = z.object({
 export type NewTicket = z.infer<typeof newTicketSchema>;
 
 export const ticketQuerySchema = pageQuerySchema.extend({
-  scope: z.enum(['mine', 'team']).default('mine'),
+  scope: z.enum(['mine', 'team', 'raised']).default('mine'),
   status: z.enum(TICKET_STATUSES).optional(),
   /** Only the tickets that still need work. */
   active: flagSchema.optional(),

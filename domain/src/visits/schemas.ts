@@ -41,6 +41,7 @@ export const visitSchema = z.object({
   customerId: idSchema,
   customer: customerSchema,
   ticketId: idSchema.nullable(),
+  ticketNumber: z.number().int().nullable(),
   technicianId: idSchema,
   technicianName: z.string(),
   scheduledAt: instantSchema,
@@ -51,10 +52,18 @@ export const visitSchema = z.object({
   finishedAt: instantSchema.nullable(),
   arrivedLat: z.number().nullable(),
   arrivedLng: z.number().nullable(),
+  arrivedAccuracyM: z.number().nullable(),
+  /** The phone reported the arrival's position as mocked. */
+  mocked: z.boolean(),
   overrideDistanceM: z.number().nullable(),
   overrideNote: z.string().nullable(),
   note: z.string().nullable(),
   failReason: z.string().nullable(),
+  recordedOffline: z.boolean(),
+  /** When the server heard of each step that was recorded offline, by the status it led to. */
+  receivedLate: z.partialRecord(z.enum(VISIT_STATUSES), instantSchema),
+  /** The answer to a technician who has lost the visit: how it stood when they last had it. */
+  withdrawn: z.literal(true).optional(),
 });
 export type Visit = z.infer<typeof visitSchema>;
 
@@ -77,6 +86,7 @@ export const visitQuerySchema = pageQuerySchema.extend({
   scope: z.enum(['mine', 'team']).default('mine'),
   customerId: idSchema.optional(),
   technicianId: idSchema.optional(),
+  ticketId: idSchema.optional(),
 });
 export type VisitQuery = z.infer<typeof visitQuerySchema>;
 

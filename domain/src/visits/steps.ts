@@ -1,8 +1,9 @@
-import { type ActionFields, Refusal, distanceM, pointOf, refuse } from '../common';
+import { type ActionFields, Refusal, dayOf, distanceM, pointOf, refuse } from '../common';
 import { type Actor, isManager } from '../people';
 import {
   UNFINISHED_VISIT_STATUSES,
   type Visit,
+  type VisitChanges,
   type VisitStatus,
   type VisitStepInput,
   type VisitTickInput,
@@ -11,6 +12,24 @@ import {
 export const ARRIVAL_RADIUS_M = 300;
 
 export type VisitStep = Omit<VisitStepInput, keyof ActionFields>;
+
+/** A visit that nobody has set out for. */
+export const UNSTARTED_VISIT = {
+  status: 'scheduled',
+  travelStartedAt: null,
+  arrivedAt: null,
+  finishedAt: null,
+  arrivedLat: null,
+  arrivedLng: null,
+  arrivedAccuracyM: null,
+  mocked: false,
+  overrideDistanceM: null,
+  overrideNote: null,
+  note: null,
+  failReason: null,
+} as const;
+
+export type VisitProgress = Partial<Pick<Visit, keyof typeof UNSTARTED_VISIT>>;
 
 const COMES_FROM: Record<VisitStatus, readonly VisitStatus[]> = {
   scheduled: [],
@@ -22,6 +41,21 @@ const COMES_FROM: Record<VisitStatus, readonly VisitStatus[]> = {
 };
 
 const words = (status: VisitStatus): string => status.replace('_', ' ');
+
+export const isVisitUnfinished = ({ status }: Pick<Visit, 'status'>): boolean =>
+  UNFINISHED_VISIT_STATUSES.includes(status);
+
+/** Left unfinished on an earlier day of the organisation's. */
+export function isVisitOverdue(
+  visit: Pick<Visit, 'status' | 'scheduledAt'>,
+  now: number,
+  timeZone: string,
+): boolean {
+  return isVisitUnfinished(visit) && dayOf(visit.scheduledAt, timeZone) < dayOf(now, timeZone);
+}
+
+export const maySeeVisit = (visit: Pick<Visit, 'technicianId'>, actor: Actor): boolean =>
+  isManager(actor.role) || visit.technicianId === actor.id;
 
 function stale(visit: Visit, consequence: string): Refusal {
   return new Refusal(
@@ -40,10 +74,15 @@ function checkTechnician(visit: Visit, actor: Actor): void {
   }
 }
 
-function arrival(visit: Visit, step: VisitStep): Partial<Visit> {
+function arrival(visit: Visit, step: VisitStep): VisitProgress {
   const here = pointOf(step);
   const site = pointOf(visit.customer);
-  const position = { arrivedLat: here?.lat ?? null, arrivedLng: here?.lng ?? null };
+  const position = {
+    arrivedLat: here?.lat ?? null,
+    arrivedLng: here?.lng ?? null,
+    arrivedAccuracyM: (here && step.accuracyM) ?? null,
+    mocked: step.mocked ?? false,
+  };
   const away = here && site ? distanceM(here, site) : null;
   if (!site || (away !== null && away <= ARRIVAL_RADIUS_M)) {
     return position;
@@ -62,8 +101,8 @@ export function takeVisitStep(
   visit: Visit,
   step: VisitStep,
   actor: Actor,
-  at: string,
-): Partial<Visit> {
+  takenAt: string,
+): VisitProgress {
   const { status } = step;
   if (status !== 'cancelled') {
     checkTechnician(visit, actor);
@@ -73,6 +112,9 @@ export function takeVisitStep(
   if (!COMES_FROM[status].includes(visit.status)) {
     throw stale(visit, `it cannot be set to ${words(status)}`);
   }
+  // Each request's time moves by its own network delay, so a step can seem to precede the last.
+  const previous = visit.arrivedAt ?? visit.travelStartedAt;
+  const at = previous && previous > takenAt ? previous : takenAt;
   if (status === 'travelling') {
     return { status, travelStartedAt: at };
   }
@@ -100,11 +142,23 @@ export function tickVisitChecklist(
   actor: Actor,
 ): Pick<Visit, 'checklist'> {
   checkTechnician(visit, actor);
-  if (!UNFINISHED_VISIT_STATUSES.includes(visit.status)) {
+  if (!isVisitUnfinished(visit)) {
     throw stale(visit, 'its checklist cannot change');
   }
   if (index >= visit.checklist.length) {
     throw new Refusal(422, 'no_such_step', 'The checklist has no such step');
   }
   return { checklist: visit.checklist.map((item, i) => (i === index ? { ...item, done } : item)) };
+}
+
+/**
+ * Whether a manager's change starts the visit over: another technician, or another address, has
+ * yet to be travelled by or to. Throws the refusal for a visit that has ended.
+ */
+export function restartsVisit(visit: Visit, changes: VisitChanges): boolean {
+  if (!isVisitUnfinished(visit)) {
+    throw stale(visit, 'it cannot be changed');
+  }
+  const { technicianId = visit.technicianId, customerId = visit.customerId } = changes;
+  return technicianId !== visit.technicianId || customerId !== visit.customerId;
 }

@@ -1,4 +1,11 @@
-import type { Checklist, Priority, TicketStatus, VisitStatus } from '@workforce/domain';
+import type {
+  Checklist,
+  Priority,
+  TicketEvent,
+  TicketStatus,
+  Visit,
+  VisitStatus,
+} from '@workforce/domain';
 import type { Generated } from 'kysely';
 import type { Json, TenantRow } from './columns';
 
@@ -17,6 +24,21 @@ export interface JobTables {
     createdAt: string;
     updatedAt: string;
   };
+  ticketEvents: TenantRow &
+    Omit<TicketEvent, 'userName' | 'photoKeys'> & {
+      /** The order of arrival, which settles equal times. */
+      position: number;
+      photoKeys: Json<string[]>;
+    };
+  ticketHandovers: TenantRow & { ticketId: string; userId: string; status: TicketStatus };
+  photos: TenantRow & {
+    key: Generated<string>;
+    uploadedBy: string;
+    uploadedAt: string;
+    ticketId: string | null;
+    jpeg: Buffer;
+  };
+  visitHandovers: TenantRow & { visitId: string; userId: string; visit: Json<Visit> };
   visits: TenantRow & {
     id: Generated<string>;
     customerId: string;
@@ -30,9 +52,12 @@ export interface JobTables {
     finishedAt: string | null;
     arrivedLat: number | null;
     arrivedLng: number | null;
+    arrivedAccuracyM: number | null;
+    mocked: Generated<boolean>;
     overrideDistanceM: number | null;
     overrideNote: string | null;
     note: string | null;
     failReason: string | null;
+    receivedLate: Json<Visit['receivedLate'], string | undefined>;
   };
 }

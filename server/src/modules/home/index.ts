@@ -1,3 +1,1 @@
-import type { Route } from '../../http';
-
-export const homeRoutes: Route[] = [];
+export { homeRoutes } from './routes';

@@ -1,5 +1,2 @@
-import type { Route } from '../../http';
-import type { Job } from '../../jobs';
-
-export const photoRoutes: Route[] = [];
-export const photoJobs: Job[] = [];
+export { photoRoutes } from './routes';
+export { photoJobs } from './sweep';

@@ -1,3 +1,3 @@
-import type { Route } from '../../http';
-
-export const ticketRoutes: Route[] = [];
+export { recordHandover } from './handovers';
+export { countOpenTickets, findTicket, requireTicket } from './queries';
+export { ticketRoutes } from './routes';

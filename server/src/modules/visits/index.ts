@@ -1,3 +1,2 @@
-import type { Route } from '../../http';
-
-export const visitRoutes: Route[] = [];
+export { countVisitsDue } from './queries';
+export { visitRoutes } from './routes';
