@@ -44,7 +44,7 @@ test('the profile shows name, role, organisation, phone and e-mail', async () =>
 describe('changing the password', () => {
   async function filledForm(next = 'new password', repeated = next) {
     const app = testApp();
-    app.server.on('POST /me/password', {});
+    app.server.on('POST /auth/password', {});
     await app.start('ChangePassword');
     await app.type('Current password', 'old password');
     await app.type('New password', next);
@@ -58,7 +58,7 @@ describe('changing the password', () => {
     await app.tap('Save password');
 
     await screen.findByText('Password changed');
-    expect(app.server.callsTo('POST /me/password').map(call => call.body)).toEqual([
+    expect(app.server.callsTo('POST /auth/password').map(call => call.body)).toEqual([
       { currentPassword: 'old password', newPassword: 'new password' },
     ]);
     expect(app.currentRoute()?.name).toBe('Home');
@@ -70,12 +70,12 @@ describe('changing the password', () => {
     await app.tap('Save password');
 
     await screen.findByText('The two passwords differ');
-    expect(app.server.callsTo('POST /me/password')).toEqual([]);
+    expect(app.server.callsTo('POST /auth/password')).toEqual([]);
   });
 
   test('a wrong current password is shown, and the rest is kept', async () => {
     const app = await filledForm();
-    app.server.refuse('POST /me/password', refusePeople.wrongPassword());
+    app.server.refuse('POST /auth/password', refusePeople.wrongPassword());
 
     await app.tap('Save password');
 
