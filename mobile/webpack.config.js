@@ -1,9 +1,25 @@
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
-const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 
 const here = (...parts) => path.resolve(__dirname, ...parts);
+
+/** Writes the page around the hashed scripts. html-webpack-plugin crashes this webpack's watch mode. */
+function emitPage(compiler) {
+  compiler.hooks.thisCompilation.tap('emitPage', compilation => {
+    const stage = webpack.Compilation.PROCESS_ASSETS_STAGE_SUMMARIZE;
+    compilation.hooks.processAssets.tap({ name: 'emitPage', stage }, () => {
+      const read = name => readFileSync(here('public', name), 'utf8');
+      const emit = (name, text) => compilation.emitAsset(name, new webpack.sources.RawSource(text));
+      const scripts = compilation.entrypoints
+        .get('main')
+        .getFiles()
+        .map(file => `<script defer src="/app/${file}"></script>`);
+      emit('index.html', read('index.html').replace('</head>', `${scripts.join('')}</head>`));
+      emit('favicon.svg', read('favicon.svg'));
+    });
+  });
+}
 
 /** The browser build. `--output-path FOLDER` writes it somewhere other than dist/app. */
 module.exports = (_env, { mode }) => {
@@ -61,11 +77,7 @@ module.exports = (_env, { mode }) => {
         'process.env.JEST_WORKER_ID': 'undefined',
       }),
       new webpack.IgnorePlugin({ resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/ }),
-      new HtmlWebpackPlugin({
-        // As content, since the plugin's template compiler crashes webpack's watch mode.
-        templateContent: readFileSync(here('public/index.html'), 'utf8'),
-        favicon: here('public/favicon.svg'),
-      }),
+      emitPage,
     ],
     stats: 'errors-warnings',
   };

@@ -1,5 +1,5 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { readableColumn, space, themedStyles } from '../../theme';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -68,6 +68,8 @@ export function Screen({
         )}
         {scroll ? (
           <ScrollView
+            // A keyboard must be able to scroll a page that holds no control.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             style={styles.page}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
