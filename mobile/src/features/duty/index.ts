@@ -1,4 +1,9 @@
 import type { ScreenEntry } from '../../shared';
+import { DutyHistoryScreen } from './screens/DutyHistoryScreen';
+import { DutyScreen } from './screens/DutyScreen';
+import { DutySessionScreen } from './screens/DutySessionScreen';
+
+export { DutyCard } from './components/DutyCard';
 
 declare global {
   interface AppRoutes {
@@ -7,4 +12,18 @@ declare global {
   }
 }
 
-export const dutyScreens: ScreenEntry[] = [];
+export const dutyScreens: ScreenEntry[] = [
+  { name: 'Duty', path: 'duty', title: 'Duty', component: DutyScreen },
+  {
+    name: 'DutyHistory',
+    path: 'duty/history',
+    title: 'Duty history',
+    component: DutyHistoryScreen,
+  },
+  {
+    name: 'DutySession',
+    path: 'duty/sessions/:sessionId',
+    title: 'Duty session',
+    component: DutySessionScreen,
+  },
+];

@@ -1,10 +1,10 @@
+import { distanceText } from '@workforce/domain';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../components/ActionButton';
 import { AppText } from '../components/AppText';
 import { Column } from '../components/layout';
 import { Notice } from '../feedback/Notice';
 import { LocationNeeded } from './LocationNeeded';
-import { distanceText } from './placeText';
 import type { FixRequester } from './useFixRequest';
 
 interface Props {

@@ -1,3 +1,4 @@
+import { distanceText } from '@workforce/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Polyline } from 'react-native-svg';
@@ -5,7 +6,7 @@ import type { MapContent } from '../../services/device/types';
 import { space, themedStyles, usePalette } from '../../theme';
 import { AppText } from '../components/AppText';
 import { project, type Bounds } from './framing';
-import { distanceText, roundLength } from './placeText';
+import { roundLength } from './placeText';
 import { FixedPin, MovablePin } from './PlotPins';
 
 const LARGEST_CELL = 72;

@@ -1,5 +1,6 @@
 export { FixProgress } from './FixProgress';
 export { LocationNeeded, type LocationObstacle } from './LocationNeeded';
 export { PlaceMap } from './PlaceMap';
-export { coordinatesText, distanceText, roundLength } from './placeText';
+export { coordinatesText } from './placeText';
 export { useFixRequest, type FixRequester, type FixState } from './useFixRequest';
+export { distanceText } from '@workforce/domain';

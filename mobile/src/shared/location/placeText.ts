@@ -4,12 +4,6 @@ export function coordinatesText({ lat, lng }: Point): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-export function distanceText(metres: number): string {
-  return Math.round(metres) < 1000
-    ? `${Math.round(metres)} m`
-    : `${Number((metres / 1000).toFixed(1))} km`;
-}
-
 /** The largest 1, 2 or 5 times a power of ten that is no more than `metres`. */
 export function roundLength(metres: number): number {
   const power = 10 ** Math.floor(Math.log10(metres));

@@ -1,0 +1,3 @@
+export { dutyNow } from './dutyClock';
+export { useTrackingStatus, type TrackingStatus } from './status';
+export { resumeTracking, startTracking } from './tracker';
