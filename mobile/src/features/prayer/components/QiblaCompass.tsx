@@ -16,7 +16,7 @@ const GUIDANCE: Record<CompassStatus, ReactElement> = {
   ),
   steady: (
     <AppText tone="muted" centred>
-      Hold the phone flat and turn until the red needle points straight ahead.
+      Hold the phone flat and turn until the needle points straight ahead.
     </AppText>
   ),
   unreliable: (

@@ -27,10 +27,7 @@ export function QiblaDial({ bearing, heading }: Props): ReactElement {
         <Circle r={134} fill={card} stroke={edge} strokeWidth={2} />
         <Path d="M0 -137 L-8 -149 H8 Z" fill={ink} />
       </Svg>
-      <Animated.View
-        testID="compass-card"
-        style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}
-      >
+      <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
         <Svg viewBox={VIEW_BOX}>
           {TICKS.map(angle => (
             <Line

@@ -6,14 +6,14 @@ import { View } from 'react-native';
 import { notifications } from '../../../services/device/notifications';
 import { permissions } from '../../../services/device/permissions';
 import type { ReminderTrouble } from '../../../services/prayer';
-import { ChoiceSheet, ListRow, Notice, RowGroup, Section, SwitchRow } from '../../../shared';
+import { ListRow, Notice, PillFilter, RowGroup, Section, Sheet, SwitchRow } from '../../../shared';
 
 const offsetText = (minutes: number): string =>
   minutes === 0 ? 'At prayer time' : `${minutes} min before`;
 
 const OFFSETS = Array.from({ length: MAX_REMINDER_OFFSET_MIN + 1 }, (_, value) => ({
   value,
-  label: offsetText(value),
+  label: String(value),
 }));
 
 const TROUBLES: Record<ReminderTrouble, ReactElement> = {
@@ -50,6 +50,7 @@ interface RowProps {
 function ReminderRow({ reminder, onChange }: RowProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const label = `${PRAYER_LABELS[reminder.prayer]} reminder`;
+  const question = `Minutes before ${PRAYER_LABELS[reminder.prayer]}`;
   return (
     <View>
       <SwitchRow
@@ -66,14 +67,18 @@ function ReminderRow({ reminder, onChange }: RowProps): ReactElement {
           onPress={() => setChoosing(true)}
         />
       )}
-      <ChoiceSheet
-        visible={choosing}
-        title={label}
-        options={OFFSETS}
-        value={reminder.offsetMin}
-        onChoose={({ value }) => onChange({ ...reminder, offsetMin: value })}
-        onClose={() => setChoosing(false)}
-      />
+      <Sheet visible={choosing} title={question} onClose={() => setChoosing(false)}>
+        <PillFilter
+          wrap
+          label={question}
+          options={OFFSETS}
+          value={reminder.offsetMin}
+          onChange={offsetMin => {
+            setChoosing(false);
+            onChange({ ...reminder, offsetMin });
+          }}
+        />
+      </Sheet>
     </View>
   );
 }

@@ -11,7 +11,7 @@ const PROGRESS_STEP = 16;
 
 export type ScanRun =
   | { phase: 'idle' | 'failed' }
-  | { phase: 'scanning' | 'stopped'; devices: NetworkDevice[]; share: number }
+  | { phase: 'scanning' | 'stopped'; network: WifiNetwork; devices: NetworkDevice[]; share: number }
   | { phase: 'done'; report: NetworkReport };
 
 export interface Scan {
@@ -49,7 +49,7 @@ export function useScan(): Scan {
     running.current?.abort();
     running.current = new AbortController();
     const { signal } = running.current;
-    setRun({ phase: 'scanning', devices: [], share: 0 });
+    setRun({ phase: 'scanning', network, devices: [], share: 0 });
 
     let outcome: ScanRun;
     try {
@@ -57,7 +57,7 @@ export function useScan(): Scan {
         signal,
         onProgress: ({ checked, total, devices }) => {
           if (checked % PROGRESS_STEP === 0 || checked === total) {
-            setRun({ phase: 'scanning', devices, share: checked / total });
+            setRun({ phase: 'scanning', network, devices, share: checked / total });
           }
         },
       });

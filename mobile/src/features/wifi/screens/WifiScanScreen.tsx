@@ -86,7 +86,8 @@ export function WifiScanScreen(): ReactElement {
           if (!shown) {
             return <NoWifi needsPhone={status === 'needs_phone'} />;
           }
-          const devices = 'devices' in run ? run.devices : (report?.devices ?? []);
+          const foundHere = 'devices' in run && run.network === network ? run.devices : [];
+          const devices = report?.devices ?? foundHere;
           return (
             <>
               <NetworkPanel network={shown} meta={report ? 'Scan finished' : 'Connected'} />
