@@ -29,9 +29,16 @@ export async function holdRecords<K extends Kind>(
     table[held.record.id] = held;
   });
 
-  const inOutbox = new Set(drop ? outbox.items.map(item => item.recordId) : []);
+  const waiting = drop ? outbox.items.filter(item => !item.rejection) : [];
+  const inOutbox = new Set(waiting.map(item => item.recordId));
   const dropped = Object.values(table)
-    .filter(held => held.order < stamp.order && !inOutbox.has(held.record.id) && drop?.(held))
+    .filter(
+      held =>
+        held.order < stamp.order &&
+        !inOutbox.has(held.record.id) &&
+        drop &&
+        (drop(held) || 'withdrawn' in held.record),
+    )
     .map(held => held.record.id);
   dropped.forEach(id => delete table[id]);
 

@@ -54,6 +54,9 @@ export async function deliverAction(scope: AccountScope, parcel: Parcel): Promis
   await holdRecords(scope, kind, [record], stampNow());
   await bestEffort(eraseItems(scope.account(), parcel));
   scope.put(itemsRemoved(parcel.map(item => item.id)));
+  if ('withdrawn' in record) {
+    scope.put(serverApi.util.invalidateTags([KINDS[kind].tag]));
+  }
   if (kind === 'collection' || kind === 'task') {
     scope.put(serverApi.util.invalidateTags(['Customer']));
   }

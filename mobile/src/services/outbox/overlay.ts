@@ -2,6 +2,7 @@
 // holds a change that is still waiting, so each of these gives the same result when applied twice.
 import {
   type Account,
+  type ActionTime,
   type Collection,
   type DutySession,
   type LocationTask,
@@ -9,8 +10,10 @@ import {
   type TicketDetail,
   type TicketEvent,
   type Visit,
+  applyCheckOut,
+  beginSession,
   captureTask,
-  dayOf,
+  pointOf,
   skipTask,
   takeVisitStep,
 } from '@workforce/domain';
@@ -29,44 +32,21 @@ export type Overlay<Value, Result = Shown<Value>> = (
 
 export const PENDING_RECEIPT = 'PENDING';
 
-export function sessionFrom(item: ItemOf<'checkIn'>, { user, organisation }: Account): DutySession {
-  return {
-    id: item.id,
-    orgId: organisation.id,
-    userId: user.id,
-    status: 'open',
-    day: dayOf(item.at, organisation.timeZone),
-    startAt: item.at,
-    startLat: item.body.lat,
-    startLng: item.body.lng,
-    startAccuracyM: item.body.accuracyM,
-    endAt: null,
-    endLat: null,
-    endLng: null,
-    endReason: null,
-    autoStopHours: organisation.autoStopHours,
-    geofence: user.fenceExempt ? null : organisation.geofence,
-    lastPingAt: null,
-    recordedOffline: false,
-    mocked: item.body.mocked ?? false,
-  };
-}
+/** A waiting action's time, as if the server had heard of it at once. */
+export const timeOf = (at: string): ActionTime => ({ at, receivedAt: at, recordedOffline: false });
+
+export const sessionFrom = ({ id, at, body }: ItemOf<'checkIn'>, account: Account): DutySession =>
+  beginSession({ ...account, id, fix: body, time: timeOf(at) });
 
 export const showSession: Overlay<DutySession> = (session, items) => {
-  const shown = { ...session, waiting: items.length > 0 };
+  const waiting = items.length > 0;
   const out = items.find(item => item.kind === 'checkOut');
-  if (!out || (session.endAt !== null && session.endAt <= out.at)) {
-    return shown;
+  if (!out) {
+    return { ...session, waiting };
   }
-  const { lat = null, lng = null } = out.body;
-  return {
-    ...shown,
-    status: 'closed',
-    endAt: out.at,
-    endLat: lat,
-    endLng: lng,
-    endReason: 'manual',
-  };
+  // By a slow clock, the check-out can come before the start that the server has corrected.
+  const at = out.at > session.startAt ? out.at : session.startAt;
+  return { ...applyCheckOut(session, timeOf(at), pointOf(out.body)), waiting };
 };
 
 export const showTicketRow: Overlay<Ticket> = (ticket, items) => ({
@@ -91,9 +71,7 @@ export const showTicket: Overlay<TicketDetail, ShownTicket> = (ticket, items, { 
       fromStatus: toStatus && status,
       toStatus,
       photoKeys: photosOf(item),
-      at: item.at,
-      receivedAt: item.at,
-      recordedOffline: false,
+      ...timeOf(item.at),
       waiting: true,
     });
     status = toStatus ?? status;

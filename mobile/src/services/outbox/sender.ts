@@ -24,7 +24,7 @@ function* pass(scope: AccountScope, sender: Sender): SagaIterator<Failure | null
   let problem: Failure | null = null;
   for (;;) {
     const { items, senders } = scope.getState().outbox;
-    const parcel = plan(items, stalled);
+    const parcel = plan(items, stalled, scope.account());
     if (!parcel || scope.signal.aborted) {
       return problem;
     }

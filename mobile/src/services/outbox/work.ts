@@ -1,7 +1,6 @@
 import {
   type Account,
   type CapturedPlace,
-  CHECK_IN_ACCURACY_M,
   type Customer,
   type DutySession,
   type Fix,
@@ -14,6 +13,7 @@ import {
   type TicketStatus,
   type Visit,
   type VisitStep,
+  admitCheckIn,
   captureSchema,
   captureTask,
   checkCollectionAmount,
@@ -35,7 +35,7 @@ import type { Kind, Records } from '../copy';
 import type { CapturedPhoto } from '../device/types';
 import type { RootState } from '../state';
 import type { ItemKind, ItemOf, OutboxItem } from './items';
-import { showTask, showTicketRow, showVisit } from './overlay';
+import { showTask, showTicketRow, showVisit, timeOf } from './overlay';
 import { selectOpenSession } from './selectors';
 
 export type Work =
@@ -104,12 +104,8 @@ function draftDuty(work: WorkOf<'checkIn' | 'ping' | 'checkOut'>, now: Moment): 
   if (work.kind === 'ping') {
     return { kind: work.kind, recordId: openSession(now).id, subject, body };
   }
-  if (selectOpenSession(now.state)) {
-    throw new Refusal(409, 'already_on_duty', 'You are already on duty');
-  }
-  if (body.accuracyM > CHECK_IN_ACCURACY_M) {
-    throw refuse.poorAccuracy(body.accuracyM, CHECK_IN_ACCURACY_M);
-  }
+  // Only an open session counts: a closed one's end is by the server's clock, not this phone's.
+  admitCheckIn({ fix: body, time: timeOf(now.at), latest: selectOpenSession(now.state) });
   return { kind: work.kind, recordId: now.id, subject, body };
 }
 

@@ -6,6 +6,7 @@ import {
   Refusal,
   type Ticket,
   homeCountsSchema,
+  isVisitUnfinished,
   pageSchema,
   ticketSchema,
 } from '@workforce/domain';
@@ -24,7 +25,6 @@ import type { AccountScope } from '../state';
 import {
   type Viewer,
   collectionRules,
-  isUnfinished,
   sessionRules,
   taskRules,
   ticketRules,
@@ -135,7 +135,7 @@ async function fetchVisits(scope: AccountScope): Promise<void> {
   // Completing a visit offers to resolve its ticket, which may be someone else's.
   const { id: userId } = scope.account().user;
   for (const { record } of Object.values(scope.getState().copy.tables.visit)) {
-    if (record.ticketId && record.technicianId === userId && isUnfinished(record)) {
+    if (record.ticketId && record.technicianId === userId && isVisitUnfinished(record)) {
       await fetchTicketIfStale(scope, record.ticketId);
     }
   }

@@ -9,12 +9,12 @@ import {
   type TaskQuery,
   type Ticket,
   type TicketQuery,
-  UNFINISHED_VISIT_STATUSES,
   type Visit,
   type VisitQuery,
   addDays,
   dayOf,
   isManager,
+  isVisitUnfinished,
   maySeeTask,
 } from '@workforce/domain';
 
@@ -61,33 +61,42 @@ export const sessionRules: ListRules<SessionFilter, DutySession> = {
   isFetchedAhead: ({ userId, to }, viewer) => fits(userId, viewer.user.id) && isRecent(to, viewer),
 };
 
+function isInScope(ticket: Ticket, { scope }: TicketFilter, { user }: Viewer): boolean {
+  if (scope === 'team') {
+    return isManager(user.role) || user.teamIds.includes(ticket.teamId);
+  }
+  if (scope === 'raised') {
+    // Only a detail says who raised it; a row is there because the server listed it.
+    return !('raisedBy' in ticket) || ticket.raisedBy === user.id;
+  }
+  return ticket.assigneeId === user.id;
+}
+
 export const ticketRules: ListRules<TicketFilter, Ticket> = {
-  matches: (ticket, filter, { user }) =>
-    (filter.scope === 'team'
-      ? isManager(user.role) || user.teamIds.includes(ticket.teamId)
-      : ticket.assigneeId === user.id) &&
-    (!filter.active || ACTIVE_TICKET_STATUSES.includes(ticket.status)) &&
+  matches: (ticket, filter, viewer) =>
+    !('withdrawn' in ticket) &&
+    isInScope(ticket, filter, viewer) &&
+    fits(filter.active, ACTIVE_TICKET_STATUSES.includes(ticket.status)) &&
     fits(filter.status, ticket.status) &&
     fits(filter.priority, ticket.priority) &&
     fits(filter.customerId, ticket.customerId) &&
     fits<string | null>(filter.assigneeId, ticket.assigneeId),
   compare: (a, b) => b.number - a.number,
-  isFetchedAhead: ({ scope, status }) =>
-    scope !== 'team' && (!status || ACTIVE_TICKET_STATUSES.includes(status)),
+  isFetchedAhead: ({ scope, status, active }) =>
+    fits(scope, 'mine') &&
+    fits(active, true) &&
+    (!status || ACTIVE_TICKET_STATUSES.includes(status)),
 };
-
-export const isUnfinished = (visit: Visit): boolean =>
-  UNFINISHED_VISIT_STATUSES.includes(visit.status);
 
 function isDue(visit: Visit, when: VisitFilter['when'], viewer: Viewer): boolean {
   const day = dayOf(visit.scheduledAt, viewer.organisation.timeZone);
   switch (when ?? 'today') {
     case 'today':
-      return day === viewer.today || (day < viewer.today && isUnfinished(visit));
+      return day === viewer.today || (day < viewer.today && isVisitUnfinished(visit));
     case 'upcoming':
       return day > viewer.today;
     case 'unfinished':
-      return isUnfinished(visit);
+      return isVisitUnfinished(visit);
     default:
       return true;
   }
@@ -95,6 +104,8 @@ function isDue(visit: Visit, when: VisitFilter['when'], viewer: Viewer): boolean
 
 export const visitRules: ListRules<VisitFilter, Visit> = {
   matches: (visit, filter, viewer) =>
+    !visit.withdrawn &&
+    fits<string | null>(filter.ticketId, visit.ticketId) &&
     (filter.scope === 'team' || visit.technicianId === viewer.user.id) &&
     fits(filter.customerId, visit.customerId) &&
     fits(filter.technicianId, visit.technicianId) &&

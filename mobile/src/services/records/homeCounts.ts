@@ -1,11 +1,11 @@
-import type { HomeCounts } from '@workforce/domain';
+import { type HomeCounts, isVisitUnfinished } from '@workforce/domain';
 import { useMemo } from 'react';
 import type { Loaded } from '../api';
 import type { Table } from '../copy';
 import { selectOverlays } from '../outbox';
 import { type RootState, useAppSelector } from '../state';
 import { type ListSources, composeList } from './compose';
-import { type Viewer, isUnfinished } from './filters';
+import type { Viewer } from './filters';
 import { refreshCopy } from './refresh';
 import { useCopyFreshness, useViewer } from './useRecords';
 import { taskView, ticketView, visitView } from './views';
@@ -22,7 +22,7 @@ export function countWork(copy: RootState['copy'], overlays: Overlays, viewer: V
     overlays,
   });
   const tickets = composeList(from(tables.ticket), ticketView, { active: true }, viewer);
-  const visits = composeList(from(tables.visit), visitView, {}, viewer).filter(isUnfinished);
+  const visits = composeList(from(tables.visit), visitView, {}, viewer).filter(isVisitUnfinished);
   const tasks = composeList(from(tables.task), taskView, {}, viewer);
   const local = { openTickets: tickets.length, visitsToday: visits.length, unreadAlerts };
   if (!counts) {

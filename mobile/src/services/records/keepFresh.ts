@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@workforce/domain';
-import { type SagaIterator, eventChannel } from 'redux-saga';
+import { type SagaIterator, buffers, eventChannel } from 'redux-saga';
 import { call, delay, race, take } from 'redux-saga/effects';
 import { linkLost, linkRecovered } from '../api';
 import { ALL_KINDS, type Kind } from '../copy';
@@ -33,14 +33,12 @@ function isDue(scope: AccountScope, kind: Kind): boolean {
 
 /** The phone's word on its network is a hint to try again, never a reason not to try. */
 function followConnectivity(scope: AccountScope): () => void {
-  let first = true;
   return connectivity.onChange(online => {
     if (!online) {
       scope.put(linkLost());
-    } else if (!first && scope.getState().link.down) {
+    } else if (scope.getState().link.down) {
       scope.put(linkRecovered());
     }
-    first = false;
   });
 }
 
@@ -53,7 +51,7 @@ async function startFetchingAhead(): Promise<void> {
 }
 
 export function* keepCopyFresh(scope: AccountScope): SagaIterator {
-  const returns = eventChannel<true>(emit => onForeground(() => emit(true)));
+  const returns = eventChannel<true>(emit => onForeground(() => emit(true)), buffers.sliding(1));
   const stopFollowing = followConnectivity(scope);
   let accountAt: number | undefined;
   const checkAccount = async (): Promise<void> => {
@@ -64,16 +62,15 @@ export function* keepCopyFresh(scope: AccountScope): SagaIterator {
   try {
     yield call(() => Promise.all([startFetchingAhead(), checkAccount()]));
     for (;;) {
-      const { returned, tick } = yield race({
+      const { returned, recovered } = yield race({
         returned: take(returns),
         recovered: take(linkRecovered.type),
         tick: delay(MINUTE_MS),
       });
-      if (tick && !isInForeground()) {
-        continue;
-      }
-      if (!tick) {
+      if (returned || recovered) {
         yield call(flushOutbox);
+      } else if (!isInForeground()) {
+        continue;
       }
       // The server may have stopped duty meanwhile, and tracking follows what it says.
       const due = ALL_KINDS.filter(kind => isDue(scope, kind) || (returned && kind === 'session'));

@@ -1,13 +1,13 @@
-import type { Ping } from '@workforce/domain';
+import type { StoredPing } from '@workforce/domain';
 import { asAccount, readPages, serverApi } from '../serverApi';
 
 export const dutyApi = serverApi.injectEndpoints({
   endpoints: build => ({
-    sessionPings: build.query<Ping[], string>({
+    sessionPings: build.query<StoredPing[], string>({
       queryFn: id =>
         asAccount(
           async scope =>
-            (await readPages<Ping>(scope, { url: `/duty/sessions/${id}/pings` })).items,
+            (await readPages<StoredPing>(scope, { url: `/duty/sessions/${id}/pings` })).items,
         ),
       providesTags: ['Duty'],
     }),
