@@ -108,7 +108,7 @@ test('after a sign-out, nothing of that account enters the page again, even from
   await phone.tap(/^Alerts/);
   await held.promise;
   await phone.tap('Back');
-  await phone.tap(/^Profile and settings/);
+  await phone.tap(/Profile and settings/);
   await phone.tap('Sign out');
   await phone.tap('Sign out');
   await phone.see('Sign in to start your day');

@@ -52,6 +52,7 @@ module.exports = (_env, { mode }) => {
       },
     },
     module: {
+      parser: { javascript: { exportsPresence: development ? 'warn' : 'error' } },
       rules: [
         // React Native packages mix `require` into ES modules and leave extensions off.
         { test: /\.js$/, type: 'javascript/auto', resolve: { fullySpecified: false } },

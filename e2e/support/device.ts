@@ -35,7 +35,7 @@ const exactly = (name: string | RegExp) => ({ name, exact: typeof name === 'stri
 
 /** One person's phone or desk browser, with storage of its own. */
 export class Device {
-  /** Uncaught errors and breaches of the content security policy. */
+  /** Uncaught errors, crashed screens and breaches of the content security policy. */
   readonly faults: string[] = [];
 
   private constructor(
@@ -44,7 +44,8 @@ export class Device {
   ) {
     page.on('pageerror', error => this.faults.push(error.stack ?? error.message));
     page.on('console', message => {
-      if (message.text().includes('Content Security Policy')) this.faults.push(message.text());
+      if (/Content Security Policy|A screen crashed/.test(message.text()))
+        this.faults.push(message.text());
     });
   }
 

@@ -12,6 +12,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, State> {
     return { crashed: true };
   }
 
+  componentDidCatch(error: Error): void {
+    console.error('A screen crashed:', error.message);
+  }
+
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     return (

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { corner, space, usePalette, type Tone } from '../../theme';
 import { AppText, colourOf, type TextTone } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -20,6 +26,9 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Buttons that would be narrower than this wrap on to rows of their own. */
+const narrowestShare = 110;
+
 export function ActionButton({
   label,
   onPress,
@@ -33,6 +42,7 @@ export function ActionButton({
   style,
 }: Props): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const ink = kind === 'solid' ? 'onSolid' : tone;
   const ground = {
     solid: { backgroundColor: palette.tones[tone].solid },
@@ -46,7 +56,13 @@ export function ActionButton({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, ground, grow && styles.grow, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        ground,
+        grow && [styles.grow, { flexBasis: narrowestShare * fontScale }],
+        disabled && styles.disabled,
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colourOf(palette, ink)} />
@@ -98,7 +114,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.md,
   },
   label: { flexShrink: 1 },
-  grow: { flexGrow: 1, flexBasis: 110 },
+  grow: { flexGrow: 1, paddingHorizontal: space.sm },
   disabled: { opacity: 0.45 },
   iconAction: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
 });

@@ -44,7 +44,7 @@ export function CountTiles({ counts, onBand }: Props): ReactElement {
         return onPress ? (
           <Touchable
             key={label}
-            aria-label={`${label}: ${value ?? 'not loaded'}`}
+
             onPress={() => onPress()}
             style={look}
           >

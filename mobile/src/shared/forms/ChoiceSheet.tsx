@@ -88,7 +88,11 @@ export function ChoiceSheet<Value>({
             title={item.label}
             meta={item.meta}
             icon={item.icon}
-            accessibilityLabel={item.value === value ? `${item.label}, chosen` : undefined}
+            accessibilityLabel={
+              item.value === value
+                ? `${item.label} ${item.meta ?? ''}`.trim() + ', chosen'
+                : undefined
+            }
             trailing={item.value === value && <Icon name="check" tone="accent" />}
             onPress={() => {
               close();

@@ -20,16 +20,16 @@ export function MoreScreen(): ReactElement {
   const { user, organisation } = account;
   return (
     <Screen>
-      <Panel
-        accessibilityLabel={`Profile and settings, ${user.name}`}
-        onPress={() => open('Profile')}
-      >
+      <Panel onPress={() => open('Profile')}>
         <Row gap="md">
           <Avatar name={user.name} size={48} />
           <Column gap="xs" grow>
             <AppText variant="subtitle">{user.name}</AppText>
             <AppText variant="meta">
               {roleNames[user.role]} · {organisation.name}
+            </AppText>
+            <AppText variant="label" tone="accent">
+              Profile and settings
             </AppText>
           </Column>
           <Icon name="chevron-right" />
