@@ -1,6 +1,6 @@
 import { Refusal, refuse } from '../common';
 import { type Role, isManager } from '../people';
-import type { TicketStatus } from './schemas';
+import { ACTIVE_TICKET_STATUSES, type TicketStatus } from './schemas';
 
 const MOVES: Record<TicketStatus, readonly TicketStatus[]> = {
   open: ['in_progress'],
@@ -31,4 +31,12 @@ export function checkTicketMove(from: TicketStatus, to: TicketStatus, role: Role
       { currentStatus: from },
     );
   }
+}
+
+/** The moves that take a ticket to resolved; none when it is there already, or past it. */
+export function movesToResolve(from: TicketStatus): TicketStatus[] {
+  if (!ACTIVE_TICKET_STATUSES.includes(from)) {
+    return [];
+  }
+  return MOVES[from].includes('resolved') ? ['resolved'] : ['in_progress', 'resolved'];
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { type Actor, ROLES } from '../people';
 import { maySeeTicket } from './access';
-import { allowedTicketMoves, checkTicketMove } from './moves';
+import { allowedTicketMoves, checkTicketMove, movesToResolve } from './moves';
 import { TICKET_STATUSES } from './schemas';
 import { timelineTime } from './timeline';
 
@@ -57,4 +57,14 @@ it.each([
 ])('an event timed %s that follows one at 10:00:00 stands at %s', (time, expected) => {
   const at = (clock: string) => `2027-03-10T${clock}.000Z`;
   expect(timelineTime(at(time), at('10:00:00'))).toBe(at(expected));
+});
+
+it.each([
+  ['open', ['in_progress', 'resolved']],
+  ['on_hold', ['in_progress', 'resolved']],
+  ['in_progress', ['resolved']],
+  ['resolved', []],
+  ['closed', []],
+] as const)('a ticket that is %s is resolved by %j', (from, moves) => {
+  expect(movesToResolve(from)).toEqual(moves);
 });

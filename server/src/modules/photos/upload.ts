@@ -6,21 +6,22 @@ const LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 102
 /** Room for the form's own headers and fields around the largest photo. */
 const MAX_FORM_BYTES = MAX_PHOTO_BYTES + 64 * 1024;
 
+function missing(): never {
+  throw refusePhoto.missing();
+}
+
 export async function readUpload(request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > MAX_FORM_BYTES) {
     throw refusePhoto.tooLarge();
   }
-  const { RequestFileTooLargeError } = request.server.multipartErrors;
-  const bytes = await request
-    .file({ limits: LIMITS })
-    .then(part => (part?.fieldname === 'file' ? part.toBuffer() : undefined))
-    .catch((error: unknown) => {
-      throw error instanceof RequestFileTooLargeError
-        ? refusePhoto.tooLarge()
-        : refusePhoto.missing();
-    });
-  if (!bytes) {
-    throw refusePhoto.missing();
+  const part = await request.file({ limits: LIMITS, throwFileSizeLimit: false }).catch(missing);
+  if (part?.fieldname !== 'file') {
+    missing();
+  }
+  const bytes = await part.toBuffer().catch(missing);
+  // Asked at the end: the library's own check misses a cut that falls between two chunks.
+  if (part.file.truncated) {
+    throw refusePhoto.tooLarge();
   }
   return bytes;
 }
