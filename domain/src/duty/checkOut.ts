@@ -1,7 +1,8 @@
-import { type ActionTime, CLOCK_TOLERANCE_MS, type Point } from '../common';
+import { type ActionTime, CLOCK_TOLERANCE_MS, type Point, toInstant } from '../common';
 import { endCorrectionOf } from './corrections';
 import { refuseDuty } from './refusals';
 import type { DutySession } from './schemas';
+import { hourLimitOf } from './stop';
 
 /**
  * A settled session after its own check-out; the same object when that changes nothing. It
@@ -23,7 +24,8 @@ export function applyCheckOut(
   if (Date.parse(session.startAt) - Date.parse(time.at) > CLOCK_TOLERANCE_MS) {
     throw refuseDuty.beforeCheckIn();
   }
-  const at = time.at < session.startAt ? session.startAt : time.at;
+  const claimed = Math.max(Date.parse(time.at), Date.parse(session.startAt));
+  const at = toInstant(Math.min(claimed, hourLimitOf(session)));
   return {
     ...session,
     status: 'closed',

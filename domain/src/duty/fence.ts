@@ -21,6 +21,17 @@ export function isOutside(fence: Geofence, ping: Omit<Sighting, 'at'>): boolean 
   return !ping.duringVisit && certainDistanceM(fence, ping) > fence.radiusM;
 }
 
+export interface VisitSpan {
+  travelStartedAt: string;
+  finishedAt: string | null;
+}
+
+/** Whether the person was then travelling to, or working at, one of these visits. */
+export const isDuringVisit = (at: string, visits: readonly VisitSpan[]): boolean =>
+  visits.some(
+    ({ travelStartedAt, finishedAt }) => travelStartedAt <= at && at <= (finishedAt ?? at),
+  );
+
 /** An unbroken run of outside pings. */
 export interface Run<Item> {
   pings: Item[];

@@ -52,12 +52,13 @@ export function decideStop(
   pings: readonly JudgedPing[],
   now: number,
 ): StopEvidence | null {
+  const start = Date.parse(session.startAt);
   const limit = hourLimitOf(session);
   const byFence =
     session.geofence &&
     fenceStop(
       session.geofence,
-      pings.filter(ping => Date.parse(ping.at) <= limit),
+      pings.filter(({ at }) => Date.parse(at) >= start && Date.parse(at) <= limit),
     );
   if (byFence) {
     return byFence;

@@ -9,8 +9,12 @@ import {
   pageQuerySchema,
   pageSchema,
 } from '../common';
-import { ROLES } from '../people';
+import { type Actor, ROLES, isManager } from '../people';
 import { dutySessionSchema } from './schemas';
+
+/** A person's sessions and trail are for that person and for managers only. */
+export const maySeeDutyOf = (actor: Actor, userId: string): boolean =>
+  actor.id === userId || isManager(actor.role);
 
 export const boardQuerySchema = pageQuerySchema.extend({
   show: z.enum(['on', 'off']).default('on'),

@@ -1,5 +1,10 @@
 import type { Route } from '../../http';
 import type { Job } from '../../jobs';
+import { autoStop, pingRetention } from './jobs';
+import { ownDutyRoutes } from './routes';
+import { teamDutyRoutes } from './teamRoutes';
 
-export const dutyRoutes: Route[] = [];
-export const dutyJobs: Job[] = [];
+export { endDutyOfDisabledUser } from './corrections';
+
+export const dutyRoutes: Route[] = [...ownDutyRoutes, ...teamDutyRoutes];
+export const dutyJobs: Job[] = [autoStop, pingRetention];
