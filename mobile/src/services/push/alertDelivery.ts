@@ -2,7 +2,7 @@ import type { Account, StaffNotification } from '@workforce/domain';
 import { z } from 'zod';
 import { notifications } from '../device/notifications';
 import { whileSignedIn } from '../session';
-import { accountStorage } from '../storage';
+import { accountStorage, bestEffort } from '../storage';
 import { createPollingChannel } from './pollingChannel';
 
 export const pushChannel = createPollingChannel();
@@ -20,7 +20,7 @@ async function putInTray(account: Account, alert: StaffNotification): Promise<vo
   const data = { alertId: id, userId, targetType, ...(targetId && { targetId }) };
   await notifications.show({ id, channel: 'alerts', title, body, data });
   const ids = [...(await idsInTray(account)), id].slice(-TRAY_SIZE);
-  await accountStorage(account, 'kept').set(TRAY, ids);
+  await bestEffort(accountStorage(account, 'kept').set(TRAY, ids));
 }
 
 /** Shows each signed-in account's new alerts as system notifications, and takes them down after. */

@@ -65,7 +65,7 @@ const useStyles = themedStyles(palette => ({
   tile: {
     flexGrow: 1,
     paddingVertical: space.md,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: corner.lg,
   },
   onPage: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.edge },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -52,6 +52,9 @@ interface RecordCardProps extends ListRowProps {
   children?: ReactNode;
 }
 
+/** With less room than this for the title, what trails it drops to the next line. */
+const narrowestHeading = 110;
+
 /** One record in a list. */
 export function RecordCard({
   title,
@@ -63,12 +66,13 @@ export function RecordCard({
   children,
   ...press
 }: RecordCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Panel {...press} style={styles.card}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <Column gap="xs" grow>
-        <Row style={styles.top}>
-          <View style={styles.words}>
+        <Row wrap style={styles.top}>
+          <View style={[styles.heading, { flexBasis: narrowestHeading * fontScale }]}>
             <AppText variant="strong">{title}</AppText>
             {meta ? <AppText variant="meta">{meta}</AppText> : null}
           </View>
@@ -114,6 +118,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, minWidth: 0 },
   rowTitle: { fontWeight: '600' },
   card: { flexDirection: 'row', alignItems: 'flex-start', padding: space.md },
+  heading: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   top: { alignItems: 'flex-start' },
   chips: { marginTop: space.xs },
   fact: {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionButton, Notice, PagedList, Screen } from '../../../shared';
 import { AlertCard } from '../components/AlertCard';
 import { useAlerts } from '../hooks/useAlerts';
@@ -15,6 +16,7 @@ export function AlertsScreen(): ReactElement {
             label="Mark all read"
             busy={markingAll}
             onPress={markAllRead}
+            style={styles.markAll}
           />
         )
       }
@@ -45,3 +47,5 @@ export function AlertsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ markAll: { maxWidth: '50%' } });

@@ -1,7 +1,7 @@
 import { isManager, type Account } from '@workforce/domain';
 import { useHomeCounts, useUnreadAlerts } from '../../../services/records';
 import { useAccount } from '../../../services/session';
-import { useAppNavigation, useOpenTab, useRefreshOnReturn, type Count } from '../../../shared';
+import { useAppNavigation, useOpenTab, type Count } from '../../../shared';
 import type { Shortcut } from '../components/Shortcuts';
 
 interface Home {
@@ -20,7 +20,6 @@ export function useHome(): Home {
   const unread = useUnreadAlerts();
   const { navigate } = useAppNavigation();
   const openTab = useOpenTab();
-  useRefreshOnReturn(summary.refresh);
 
   const everyone: Shortcut[] = [
     {
