@@ -78,11 +78,15 @@ export function testApp(account: Account = anAccount()) {
     /** Taps the button with this name; the last one, which is a dialog's, when there are two. */
     async tap(name: string | RegExp) {
       const buttons = await screen.findAllByRole('button', { name });
-      await act(async () => void fireEvent.press(buttons.at(-1)!));
+      await act(async () => {
+        fireEvent.press(buttons.at(-1)!);
+      });
     },
     async flip(name: string) {
       const toggle = await screen.findByRole('switch', { name, disabled: false });
-      await act(async () => void fireEvent.press(toggle));
+      await act(async () => {
+        fireEvent.press(toggle);
+      });
     },
     async type(label: string, text: string) {
       const input = await screen.findByLabelText(label);

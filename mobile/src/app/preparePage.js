@@ -1,3 +1,4 @@
+/* eslint-env browser */
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { z } from 'zod';
 

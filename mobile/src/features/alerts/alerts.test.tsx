@@ -25,7 +25,7 @@ function appWithAlerts() {
   app.server.on('POST /notifications/:id/read', ({ params }) =>
     readNow(alerts.find(({ id }) => id === params.id)!),
   );
-  app.server.on('POST /notifications/read', () => void alerts.forEach(readNow));
+  app.server.on('POST /notifications/read', () => alerts.forEach(readNow));
 
   function send(fields: Partial<StaffNotification> = {}) {
     const alert: StaffNotification = {

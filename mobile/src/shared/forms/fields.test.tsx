@@ -25,7 +25,9 @@ function Form({ at, onSave }: { at: string; onSave: (values: unknown) => void })
 }
 
 const tap = (name: string | RegExp) =>
-  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+  act(async () => {
+    fireEvent.press(screen.getByRole('button', { name }));
+  });
 
 async function spinTo(field: RegExp, onThePhonesClock: Date) {
   await tap(field);

@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { AppText, IconTile, Panel, Row, type IconName } from '../../../shared';
-import { space, type Tone } from '../../../theme';
-
-export interface Shortcut {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-  onPress: () => void;
-}
+import { AppText, IconTile, Panel, Row } from '../../../shared';
+import { space } from '../../../theme';
+import type { Shortcut } from '../hooks/useHome';
 
 export function Shortcuts({ shortcuts }: { shortcuts: Shortcut[] }): ReactElement {
   const { fontScale } = useWindowDimensions();

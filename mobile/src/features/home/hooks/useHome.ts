@@ -1,8 +1,15 @@
 import { isManager, type Account } from '@workforce/domain';
 import { useHomeCounts, useUnreadAlerts } from '../../../services/records';
 import { useAccount } from '../../../services/session';
-import { useAppNavigation, useOpenTab, type Count } from '../../../shared';
-import type { Shortcut } from '../components/Shortcuts';
+import { useAppNavigation, useOpenTab, type Count, type IconName } from '../../../shared';
+import type { Tone } from '../../../theme';
+
+export interface Shortcut {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  onPress: () => void;
+}
 
 interface Home {
   account: Account;
