@@ -95,8 +95,8 @@ export function simulatedPhone(server: FastifyInstance, { now, onWrite }: PhoneO
       notifications: { show: async () => undefined, cancel: async () => undefined },
       tokenVault: {
         read: io(() => vault),
-        save: io((text: string) => void (vault = text)),
-        clear: io(() => void (vault = null)),
+        save: io((text: string) => (vault = text)),
+        clear: io(() => (vault = null)),
       },
       keyValue: {
         get: io(read),
@@ -119,7 +119,7 @@ export function simulatedPhone(server: FastifyInstance, { now, onWrite }: PhoneO
           form.append('file', new Blob([JPEG], { type: 'image/jpeg' }), `${id}.jpg`);
           return photos.has(`${owner}/${id}`) ? form : null;
         }),
-        remove: io((owner: string, id: string) => void photos.delete(`${owner}/${id}`)),
+        remove: io((owner: string, id: string) => photos.delete(`${owner}/${id}`)),
       },
     };
 
@@ -163,13 +163,13 @@ export function simulatedPhone(server: FastifyInstance, { now, onWrite }: PhoneO
     diskFull: false,
     inForeground: true,
     vault: () => vault,
-    setVault: (text: string) => void (vault = text),
+    setVault: (text: string) => (vault = text),
     state: () => phone.store.getState(),
     isDead: () => life.dead,
     launch,
     settle,
     /** Kills the app at the start or the end of a later read, write or request. */
-    killAfter: (steps: number) => void (life.stepsLeft = steps),
+    killAfter: (steps: number) => (life.stepsLeft = steps),
     /** Resolves with undefined if the app dies first. */
     unlessKilled: <Result>(work: Promise<Result>) => Promise.race([work, life.death]),
     signIn: async ({ email, password }: { email: string; password: string }) => {

@@ -70,7 +70,7 @@ export function chooseWork(phone: Phone, worker: Worker, deed: Deed, pick: numbe
       moves.length > 0 && {
         kind: 'ticketMove',
         ticket,
-        status: moves[(pick >> 1) % moves.length]!,
+        status: moves[Math.floor(pick / 2) % moves.length]!,
       },
     note: ticket && {
       kind: 'ticketNote',

@@ -8,8 +8,7 @@ import { queueWork } from '../../services/outbox';
 
 const fix = { lat: 23.81, lng: 90.41, accuracyM: 10 };
 const customer = { id: randomUUID(), name: 'Nasrin Akter', accountNo: 'A-1', balanceDueMinor: 0 };
-const queue = (work: Parameters<typeof queueWork>[0]) =>
-  act(async () => void (await queueWork(work)));
+const queue = (work: Parameters<typeof queueWork>[0]) => act(() => queueWork(work));
 
 test('a quiet line counts waiting work and opens the list of it', async () => {
   const app = testApp();
