@@ -14,6 +14,7 @@ ${tenantTable(
   `id uuid not null default gen_random_uuid(),
   name text not null,
   account_no text collate "C" not null,
+  account_key text collate "C" generated always as (lower(ltrim(account_no, '0'))) stored,
   phone text not null default '',
   address_text text not null default '',
   lat double precision,
@@ -25,11 +26,14 @@ ${tenantTable(
   updated_at timestamptz(3) not null,
   primary key (org_id, id),
   foreign key (org_id) references organisations,
-  constraint customers_account_taken unique (org_id, account_no),
   check ((lat is null) = (lng is null))`,
 )}
-create index on customers (org_id, name, id);
-create index on customers (org_id, revision, id);
+-- These conditions hold for every row. They keep each index for the query that names it: to the
+-- planner a new organisation has no rows, so it would walk any of them to find one id.
+create unique index customers_account_taken on customers (org_id, account_key, account_no)
+  where account_no <> '';
+create index on customers (org_id, name, id) where name <> '';
+create index on customers (org_id, revision, id) where revision >= 0;
 
 -- An index of customers.search_text. It has no foreign key, since checking one for each of a
 -- customer's rows would double an import's time; customers are never deleted.
@@ -40,5 +44,15 @@ ${tenantTable(
   customer_id uuid not null,
   head boolean not null,
   primary key (org_id, term, partner, customer_id)`,
+)}
+
+-- The latest import's progress, in the database so that any server process can report it.
+${tenantTable(
+  'import_progress',
+  `run_id uuid,
+  done integer not null,
+  total integer not null,
+  primary key (org_id),
+  foreign key (org_id) references organisations`,
 )}
 `;

@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { TenantRow } from './columns';
 
 export interface CustomerTables {
@@ -6,6 +6,8 @@ export interface CustomerTables {
     id: Generated<string>;
     name: string;
     accountNo: string;
+    /** The account number without what a spreadsheet or a typist may change: zeros and case. */
+    accountKey: GeneratedAlways<string>;
     phone: Generated<string>;
     addressText: Generated<string>;
     lat: number | null;
@@ -19,4 +21,5 @@ export interface CustomerTables {
     updatedAt: string;
   };
   customerTerms: TenantRow & { term: string; partner: string; customerId: string; head: boolean };
+  importProgress: TenantRow & { runId: string | null; done: number; total: number };
 }

@@ -58,7 +58,7 @@ export async function listCustomers(tx: Tx, { limit, cursor }: PageQuery): Promi
   const rows = await tx
     .selectFrom('customers')
     .select(CUSTOMER_COLUMNS)
-    .where(sql<boolean>`(name, id) > (${name}, ${id})`)
+    .where(sql<boolean>`name <> '' and (name, id) > (${name}, ${id})`)
     .orderBy('name')
     .orderBy('id')
     .limit(limit + 1)
@@ -78,7 +78,7 @@ export async function readFeed(tx: Tx, { since, limit }: CustomerFeedQuery): Pro
   const rows = await tx
     .selectFrom('customers')
     .select([...CUSTOMER_COLUMNS, 'revision'])
-    .where(sql<boolean>`(revision, id) > (${revision}, ${id})`)
+    .where(sql<boolean>`revision >= 0 and (revision, id) > (${revision}, ${id})`)
     .orderBy('revision')
     .orderBy('id')
     .limit(limit + 1)

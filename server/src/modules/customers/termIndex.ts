@@ -37,11 +37,13 @@ function rowsOf({ id, terms }: IndexedCustomer): TermRow[] {
   });
 }
 
+/** `offset 0` keeps the JSON operators out of a lookup, where they would rule out the index. */
 function asTable(customers: readonly IndexedCustomer[]): RawBuilder<unknown> {
   return sql`(
     select entry->>0 as term, entry->>1 as partner, (entry->>2)::uuid as customer_id,
       (entry->3)::boolean as head
-    from jsonb_array_elements(${JSON.stringify(customers.flatMap(rowsOf))}::text::jsonb) entry)`;
+    from jsonb_array_elements(${JSON.stringify(customers.flatMap(rowsOf))}::text::jsonb) entry
+    offset 0)`;
 }
 
 export async function addTerms(tx: Tx, customers: readonly IndexedCustomer[]): Promise<void> {

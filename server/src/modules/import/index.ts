@@ -1,3 +1,1 @@
-import type { Route } from '../../http';
-
-export const importRoutes: Route[] = [];
+export { importRoutes } from './routes';

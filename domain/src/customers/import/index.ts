@@ -1,0 +1,12 @@
+export { type Cell, type SheetRow, isEmptyRow } from './cells';
+export {
+  HEADER_SEARCH_ROWS,
+  type Header,
+  ROLE_LABELS as COLUMN_ROLE_LABELS,
+  columnsFault,
+  findHeader,
+} from './headings';
+export { refuseImport } from './refusals';
+export * from './schemas';
+export { ImportSurvey } from './survey';
+export { type ImportEntry, ImportTally } from './tally';
