@@ -7,7 +7,11 @@ import { dependencies } from '../package.json';
 fs.rmSync('dist', { recursive: true, force: true });
 
 await build({
-  entryPoints: { main: 'server/src/cli/main.ts', sample: 'server/src/sample/main.ts' },
+  entryPoints: {
+    main: 'server/src/cli/main.ts',
+    sample: 'server/src/sample/main.ts',
+    workbookReader: 'server/src/modules/import/workbookReader.js',
+  },
   outdir: 'dist/server',
   bundle: true,
   splitting: true,

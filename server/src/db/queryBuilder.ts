@@ -26,8 +26,13 @@ export function queryBuilder(execute: (statement: Statement) => Promise<Rows>): 
     async executeQuery<Row>(query: {
       sql: string;
       parameters: readonly unknown[];
+      name?: string;
     }): Promise<QueryResult<Row>> {
-      const { rows, rowCount } = await execute({ text: query.sql, values: query.parameters });
+      const { rows, rowCount } = await execute({
+        text: query.sql,
+        values: query.parameters,
+        name: query.name,
+      });
       return { rows: rows as Row[], numAffectedRows: BigInt(rowCount) };
     },
     streamQuery(): never {

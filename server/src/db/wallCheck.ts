@@ -59,7 +59,8 @@ const CATALOGUE = `
   ), policies as (
     select pg_policy.*, crossing, polpermissive and polcmd = '*' and polroles = array[tenant]
       and polwithcheck is null
-      and pg_get_expr(polqual, polrelid) is not distinct from '(org_id = current_org())' as sound
+      and coalesce(pg_get_expr(polqual, polrelid), '')
+        = '(org_id = ( SELECT current_org() AS current_org))' as sound
     from pg_policy, roles
   )`;
 

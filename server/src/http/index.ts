@@ -2,6 +2,7 @@ export { Budget } from './budget';
 export { loggable } from './errors';
 export {
   type Caller,
+  type Pass,
   RawJson,
   type Route,
   hotRoute,

@@ -7,12 +7,15 @@ export const CROSSING_ROLE = 'workforce_crossing';
 /**
  * A table behind the walls: it gets an `org_id` that fills itself in, forced row-level security
  * and the policy. Its keys and foreign keys must start with `org_id`; the server checks at start.
+ *
+ * The subselect makes the planner assume an average organisation. Otherwise it takes one that is
+ * newer than the statistics to have no rows, and may pick any index for it.
  */
 export function tenantTable(name: string, definition: string): string {
   return `
     create table ${name} (org_id uuid not null default current_org(), ${definition});
     alter table ${name} enable row level security, force row level security;
-    create policy tenant on ${name} to ${TENANT_ROLE} using (org_id = current_org());
+    create policy tenant on ${name} to ${TENANT_ROLE} using (org_id = (select current_org()));
     grant select, insert, update, delete on ${name} to ${TENANT_ROLE};`;
 }
 

@@ -7,6 +7,7 @@ import {
   userSchema,
 } from '@workforce/domain';
 import { type Route, route, stagedRoute } from '../../http';
+import { endDutyOfDisabledUser } from '../duty';
 import { addUser, changeUser } from './accounts';
 import { hashPassword } from './passwords';
 import { listUsers, requireUser } from './queries';
@@ -46,9 +47,15 @@ export const staffRoutes: Route[] = [
     params: idParamsSchema,
     body: userChangesSchema,
     returns: userSchema,
-    async handle({ gate, caller, params, body }) {
+    async handle({ gate, caller, params, body, now }) {
       const passwordHash = body.password && (await hashPassword(caller.orgId, body.password));
-      return gate.transaction(tx => changeUser(tx, params.id, body, passwordHash));
+      return gate.transaction(async tx => {
+        const user = await changeUser(tx, params.id, body, passwordHash);
+        if (body.active === false) {
+          await endDutyOfDisabledUser(tx, user.id, caller, now);
+        }
+        return user;
+      });
     },
   }),
 ];
