@@ -24,6 +24,11 @@ export const FileSystem = {
     state.files.set(target, content);
   },
 
+  async writeFile(path: string, content: string) {
+    storage.assertWritable();
+    state.files.set(path, content);
+  },
+
   async unlink(path: string) {
     if (!state.files.delete(path)) {
       throw new Error(`Failed to unlink '${path}'.`);
