@@ -79,6 +79,30 @@ describe('time', () => {
     expect(await office.get(`/duty/sessions/${id}`)).toMatchObject({ startAt: MORNING });
   });
 
+  test('uneven network delays move the times, but break neither the order nor the rules', async () => {
+    const { phone, office, worker, ticket, note, summary } = await scene();
+    await phone.setOnline(false);
+    for (const kind of ['checkIn', 'ping', 'checkOut', 'checkIn'] as const) {
+      await phone.app.queueWork({ kind, fix: FIX });
+      server.clock.advance(1000);
+    }
+    await note('First');
+    await note('Second');
+    await phone.settle();
+    const delays = [19_000, 0, 15_000, 0, 19_000, 0];
+    phone.network.fault = () => {
+      server.clock.advance(delays.shift() ?? 0);
+      return undefined;
+    };
+    await phone.app.flushOutbox();
+    expect(summary()).toMatchObject({ waiting: 0, pings: 0, rejected: 0 });
+    const [second, first] = (await office.get(`/duty/sessions?userId=${worker.id}`)).items;
+    expect([first.status, second.status]).toEqual(['closed', 'open']);
+    expect((await office.get(`/duty/sessions/${first.id}/pings`)).items).toHaveLength(1);
+    const { events } = await office.get(`/tickets/${ticket.id}`);
+    expect(events).toMatchObject([{ text: 'First' }, { text: 'Second' }]);
+  });
+
   test('a clock set back while work waits neither reorders it nor has it refused', async () => {
     const { phone, phoneClock, office, ticket, note, summary } = await scene();
     await phone.setOnline(false);

@@ -18,10 +18,7 @@ export interface Tally {
 /** Plays one schedule on a phone that two people share, then checks what the server holds. */
 export async function runSchedule(server: TestServer, isps: Isp[], plan: Schedule, tally: Tally) {
   const { clock } = server;
-  const workers = [
-    await addWorker(isps[0]!, clock.iso()),
-    await addWorker(isps[plan.sameOrganisation ? 0 : 1]!, clock.iso()),
-  ];
+  const workers = [await addWorker(isps[0]!, clock.iso())];
   const now = () => clock.now() + plan.clockErrorMinutes * 60_000;
   const phone = simulatedPhone(server.app, { now });
   const deeds: Deed[] = [];
@@ -113,13 +110,13 @@ export async function runSchedule(server: TestServer, isps: Isp[], plan: Schedul
         tally.faults += fate ? 1 : 0;
         return fate;
       };
-      await phone.network.deliverLate();
     } else if (step.type === 'kill') {
       phone.killAfter(step.afterSteps);
     } else if (step.type === 'expireToken' && phone.vault()) {
       await clientOf(server.app, JSON.parse(phone.vault()!).token).post('/auth/logout');
     } else if (step.type === 'switchAccount') {
       await phone.unlessKilled(app.signOut());
+      workers[1] ??= await addWorker(isps[plan.sameOrganisation ? 0 : 1]!, clock.iso());
       worker = workers.find(one => one !== worker)!;
     } else if (step.type === 'wake' && signedIn) {
       await {
@@ -141,6 +138,7 @@ export async function runSchedule(server: TestServer, isps: Isp[], plan: Schedul
     // The clock stands still while a request is in flight, so that times can be compared exactly.
     if (step.type !== 'work' || !step.hurry) {
       await phone.settle();
+      await phone.network.deliverLate();
       clock.advance(STEP_MS);
     }
   }
@@ -161,10 +159,10 @@ export async function runSchedule(server: TestServer, isps: Isp[], plan: Schedul
   await launch();
   for (const step of plan.steps) await play(step);
   await phone.settle();
+  await phone.network.deliverLate();
   clock.advance(STEP_MS);
   phone.network.fault = () => undefined;
   phone.diskFull = false;
-  await phone.network.deliverLate();
   await launch();
 
   for (const who of [worker, ...workers.filter(one => one !== worker)]) {

@@ -26,6 +26,7 @@ export {
   selectOpenSession,
   selectOutboxSummary,
   selectOverlays,
+  selectUnsentMinor,
 } from './selectors';
 export { drainOutbox, flushOutbox } from './sender';
 export { outboxReducer } from './slice';

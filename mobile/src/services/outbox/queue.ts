@@ -5,7 +5,7 @@ import { type AccountScope, requireScope } from '../state';
 import { accountKey } from '../storage';
 import { changeItems } from './deliver';
 import { eraseItems, removePhotos, writeItems } from './disk';
-import { OUTBOX_VERSION, type OutboxItem } from './items';
+import { OUTBOX_VERSION, type OutboxItem, outboxItemSchema } from './items';
 import { entryKeyOf } from './selectors';
 import { itemQueued, itemsRemoved } from './slice';
 import { type Work, draftItem } from './work';
@@ -41,10 +41,12 @@ export function queueWork(work: Work): Promise<string> {
       for (const photo of work.kind === 'ticketNote' ? (work.photos ?? []) : []) {
         photoKeys.push(await photoStore.keep(accountKey(account), photo));
       }
-      const item: OutboxItem =
-        draft.kind === 'ticketNote'
-          ? { ...head, ...draft, body: { ...draft.body, photoKeys } }
-          : { ...head, ...draft };
+      // Only what the next launch will be able to read counts as saved.
+      const item = outboxItemSchema.parse({
+        ...head,
+        ...draft,
+        body: { ...draft.body, photoKeys },
+      });
       await writeItems(account, [item]);
       scope.put(itemQueued(item));
       return item.id;
@@ -56,7 +58,7 @@ export function queueWork(work: Work): Promise<string> {
 }
 
 function rejectedWith(scope: AccountScope, id: string): OutboxItem[] {
-  const rejected = scope.getState().outbox.items.filter(item => item.rejection);
+  const { rejected } = scope.getState().outbox;
   const chosen = rejected.find(item => item.id === id);
   // A session's pings and check-out stand or fall with its check-in.
   return rejected.filter(

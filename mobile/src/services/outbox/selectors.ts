@@ -8,12 +8,17 @@ import { type Shown, sessionFrom, showSession } from './overlay';
 
 export const selectItems = (state: RootState): OutboxItem[] => state.outbox.items;
 
-/** Everything but pings. It keeps its identity when a ping is added, so no screen redraws for one. */
-export const selectActions = createSelector(
-  [selectItems],
-  items => items.filter(item => item.kind !== 'ping'),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
-);
+export const selectActions = (state: RootState): OutboxItem[] => state.outbox.actions;
+
+/** Cash taken from a customer that the server's balance may not show yet. */
+export const selectUnsentMinor = (state: RootState, customerId: string): number =>
+  state.outbox.actions.reduce(
+    (sum, item) =>
+      item.kind === 'collection' && !item.rejection && item.body.customerId === customerId
+        ? sum + item.body.amountMinor
+        : sum,
+    0,
+  );
 
 /** The items that change how a record shows, by its id. A rejected collection is still listed. */
 export const selectOverlays = createSelector([selectActions], actions => {
@@ -28,17 +33,12 @@ export const selectOverlays = createSelector([selectActions], actions => {
   return byRecord;
 });
 
-const selectDutyActions = createSelector(
-  [selectActions],
-  actions =>
-    actions.filter(
-      ({ kind, rejection }) => !rejection && (kind === 'checkIn' || kind === 'checkOut'),
-    ),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
-);
-
 export const selectOpenSession = createSelector(
-  [selectAccount, (state: RootState) => state.copy.tables.session, selectDutyActions],
+  [
+    selectAccount,
+    (state: RootState) => state.copy.tables.session,
+    (state: RootState) => state.outbox.dutyChanges,
+  ],
   (account, table, actions): Shown<DutySession> | null => {
     if (!account) {
       return null;
@@ -73,17 +73,16 @@ export interface OutboxSummary {
 
 export const selectOutboxSummary = createSelector(
   [(state: RootState) => state.outbox],
-  ({ items, unreadable, senders: { actions, photos } }): OutboxSummary => {
-    const waiting = items.filter(item => !item.rejection);
-    const pings = waiting.filter(item => item.kind === 'ping').length;
-    const rejected = items.filter(item => item.rejection);
+  ({ items, actions, rejected, unreadable, senders }): OutboxSummary => {
+    const waiting = actions.length - rejected.filter(item => item.kind !== 'ping').length;
+    const pings = items.length - rejected.length - waiting;
     return {
-      waiting: waiting.length - pings,
+      waiting,
       pings,
       rejected: new Set(rejected.map(entryKeyOf)).size,
       unreadable,
-      sending: actions.sending || photos.sending,
-      problem: waiting.length > 0 ? (actions.problem ?? photos.problem) : null,
+      sending: senders.actions.sending || senders.photos.sending,
+      problem: waiting + pings > 0 ? (senders.actions.problem ?? senders.photos.problem) : null,
     };
   },
 );

@@ -23,12 +23,12 @@ function* pass(scope: AccountScope, sender: Sender): SagaIterator<Failure | null
   const stalled = new Set<string>();
   let problem: Failure | null = null;
   for (;;) {
-    const { items, senders } = scope.getState().outbox;
-    const parcel = plan(items, stalled, scope.account());
+    const { outbox } = scope.getState();
+    const parcel = plan(outbox, stalled, scope.account());
     if (!parcel || scope.signal.aborted) {
       return problem;
     }
-    if (!senders[sender].sending) {
+    if (!outbox.senders[sender].sending) {
       yield put(senderChanged({ sender, sending: true }));
     }
     try {

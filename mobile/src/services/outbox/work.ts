@@ -36,7 +36,7 @@ import type { CapturedPhoto } from '../device/types';
 import type { RootState } from '../state';
 import type { ItemKind, ItemOf, OutboxItem } from './items';
 import { showTask, showTicketRow, showVisit, timeOf } from './overlay';
-import { selectOpenSession } from './selectors';
+import { selectOpenSession, selectUnsentMinor } from './selectors';
 
 export type Work =
   | { kind: 'checkIn'; fix: Fix }
@@ -79,7 +79,7 @@ const captureFields = captureSchema.omit(ACTION_FIELDS);
 const skipFields = skipSchema.omit(ACTION_FIELDS);
 
 function waitingOn({ state }: Moment, recordId: string): OutboxItem[] {
-  return state.outbox.items.filter(item => item.recordId === recordId && !item.rejection);
+  return state.outbox.actions.filter(item => item.recordId === recordId && !item.rejection);
 }
 
 function held<K extends Kind>({ state }: Moment, kind: K, id: string): Records[K] | undefined {
@@ -143,13 +143,7 @@ function draftCollection(work: WorkOf<'collection'>, now: Moment): Draft {
   const { id: customerId, name, accountNo, balanceDueMinor } = work.customer;
   const body = collectionFields.parse({ ...work, customerId });
   checkCollectionAmount(body.amountMinor, now.account.organisation);
-  const unsent = now.state.outbox.items.reduce(
-    (sum, item) =>
-      item.kind === 'collection' && !item.rejection && item.body.customerId === customerId
-        ? sum + item.body.amountMinor
-        : sum,
-    0,
-  );
+  const unsent = selectUnsentMinor(now.state, customerId);
   const remainingDueMinor = remainingDue(balanceDueMinor, unsent + body.amountMinor);
   const receipt = { accountNo, remainingDueMinor };
   return { kind: work.kind, recordId: now.id, subject: name, body, receipt };

@@ -9,11 +9,11 @@ import { flushOutbox } from '../outbox';
 import { refreshAccount } from '../session';
 import { type AccountScope, getStore } from '../state';
 import { recordsApi } from './records.api';
-import { refreshRecords } from './refresh';
+import { refreshCopy, refreshRecords } from './refresh';
 
 /** Alerts announce new work at once, so these only catch what no alert tells of. */
 const REFRESH_AFTER_MS: Record<Kind | 'account', number> = {
-  session: 15 * MINUTE_MS,
+  session: 30 * MINUTE_MS,
   ticket: 30 * MINUTE_MS,
   visit: 30 * MINUTE_MS,
   task: 2 * HOUR_MS,
@@ -72,9 +72,10 @@ export function* keepCopyFresh(scope: AccountScope): SagaIterator {
       } else if (!isInForeground()) {
         continue;
       }
+      const due = ALL_KINDS.filter(kind => isDue(scope, kind));
       // The server may have stopped duty meanwhile, and tracking follows what it says.
-      const due = ALL_KINDS.filter(kind => isDue(scope, kind) || (returned && kind === 'session'));
-      yield call(() => Promise.all([refreshRecords(due), checkAccount()]));
+      const duty: Kind[] = returned && !due.includes('session') ? ['session'] : [];
+      yield call(() => Promise.all([refreshRecords(due), refreshCopy(duty), checkAccount()]));
     }
   } finally {
     returns.close();
