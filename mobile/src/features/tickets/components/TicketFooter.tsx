@@ -1,5 +1,6 @@
 import type { Ticket } from '@workforce/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionButton, ErrorNotice, Row } from '../../../shared';
 import { useNoteDraft } from '../hooks/useNoteDraft';
 import { useTicketMoves } from '../hooks/useTicketMoves';
@@ -16,13 +17,14 @@ export function TicketFooter({ ticket }: { ticket: Ticket }): ReactElement {
       <Row wrap>
         <ActionButton
           kind="outline"
-          grow={!other}
+          style={next ? styles.side : styles.main}
           label={note.begun ? 'Finish note' : 'Add note'}
           onPress={() => note.setOpen(true)}
         />
         {other && (
           <ActionButton
             kind="outline"
+            style={styles.side}
             label={moveWords(ticket.status, other)[0]}
             disabled={busy}
             onPress={() => move(other)}
@@ -30,7 +32,7 @@ export function TicketFooter({ ticket }: { ticket: Ticket }): ReactElement {
         )}
         {next && (
           <ActionButton
-            grow
+            style={styles.main}
             kind={ticket.status === 'resolved' && next !== 'closed' ? 'outline' : 'solid'}
             label={moveWords(ticket.status, next)[0]}
             disabled={busy}
@@ -42,3 +44,6 @@ export function TicketFooter({ ticket }: { ticket: Ticket }): ReactElement {
     </>
   );
 }
+
+// Sized by their labels, so that three fit one line of the narrowest phone.
+const styles = StyleSheet.create({ side: { flexGrow: 1 }, main: { flexGrow: 6 } });

@@ -33,7 +33,7 @@ export function TicketNewScreen(): ReactElement {
           control={control}
           name="subject"
           label="Subject"
-          placeholder="For example: no internet since morning"
+          placeholder="The problem in a few words"
         />
         <TextField
           multiline

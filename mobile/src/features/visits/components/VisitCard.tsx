@@ -32,15 +32,8 @@ export function VisitCard({ visit, underDay }: Props): ReactElement {
     <RecordCard
       icon={visitIcons[status]}
       tone={statusLooks[status].tone}
-      title={customer.name}
+      title={underDay ? `${time(scheduledAt)} · ${customer.name}` : customer.name}
       meta={customer.addressText}
-      trailing={
-        underDay && (
-          <AppText variant="strong" tabular>
-            {time(scheduledAt)}
-          </AppText>
-        )
-      }
       chips={
         <>
           <VisitChips visit={visit} />

@@ -8,7 +8,7 @@ export function VisitsMap({ visits }: { visits: readonly Visit[] }): ReactElemen
   const { time } = useOrgTime();
   const pins = visits.flatMap(({ id, customer, scheduledAt }) => {
     const point = pointOf(customer);
-    const label = `${time(scheduledAt)} ${customer.name}`;
+    const label = `${customer.name}, ${time(scheduledAt)}`;
     const onPress = (): void => navigation.navigate('VisitDetail', { visitId: id });
     return point ? [{ ...point, id, label, onPress }] : [];
   });

@@ -93,7 +93,8 @@ export function useVisitForm({ visit, ticketId, ...preset }: VisitOrigin): Visit
     const { id } = await saving.unwrap();
     markSaved();
     toast(visit ? 'Visit saved' : 'Visit scheduled');
-    navigation[visit ? 'popTo' : 'replace']('VisitDetail', { visitId: id });
+    if (visit) navigation.popTo('VisitDetail', { visitId: id });
+    else navigation.replace('VisitDetail', { visitId: id });
   }
 
   return {
