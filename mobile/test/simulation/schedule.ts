@@ -16,7 +16,7 @@ const step = <Type extends string, Fields>(
 
 const stepArbitrary = fc.oneof(
   /** `hurry` goes on to the next step while requests are still in flight. */
-  step(24, 'work', { deed: fc.constantFrom(...DEEDS), pick, hurry: fc.boolean() }),
+  step(30, 'work', { deed: fc.constantFrom(...DEEDS, 'ping', 'ping'), pick, hurry: fc.boolean() }),
   /** The fates of the next requests; after these, a clear line or none. */
   step(6, 'signal', {
     fates: fc.array(fc.option(fc.constantFrom(...FAULTS), { nil: undefined, freq: 3 }), {
@@ -38,7 +38,7 @@ export const scheduleArbitrary = fc.record({
   sameOrganisation: fc.boolean(),
   /** Without it nothing changes under the phone, so nothing may be rejected. */
   officeActs: fc.boolean(),
-  steps: fc.array(stepArbitrary, { minLength: 1, maxLength: 36, size: 'max' }),
+  steps: fc.array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' }),
 });
 
 export type Schedule = typeof scheduleArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
