@@ -1,6 +1,6 @@
-import { Refusal, refuse, toInstant } from '@workforce/domain';
+import { type Account, Refusal, refuse, toInstant } from '@workforce/domain';
 import { newId } from '../device/ids';
-import { photoStore } from '../device/photoStore';
+import { type CapturedPhoto, photoStore } from '../device/photoStore';
 import { type AccountScope, requireScope } from '../state';
 import { accountKey } from '../storage';
 import { changeItems } from './deliver';
@@ -22,6 +22,26 @@ async function inTurn<Result>(change: (scope: AccountScope) => Promise<Result>):
   return result;
 }
 
+async function store(
+  account: Account,
+  fields: OutboxItem,
+  photos: CapturedPhoto[],
+): Promise<OutboxItem> {
+  const photoKeys: string[] = [];
+  try {
+    for (const photo of photos) {
+      photoKeys.push(await photoStore.keep(accountKey(account), photo));
+    }
+    // Only what the next launch will be able to read counts as saved.
+    const item = outboxItemSchema.parse({ ...fields, body: { ...fields.body, photoKeys } });
+    await writeItems(account, [item]);
+    return item;
+  } catch {
+    await removePhotos(account, photoKeys);
+    throw new Refusal(0, 'not_saved', 'Not saved. Free some space on this phone and try again');
+  }
+}
+
 /** Applies the rule for this work, stores it, and resolves with its id once it is on disk. */
 export function queueWork(work: Work): Promise<string> {
   const now = Date.now();
@@ -36,24 +56,10 @@ export function queueWork(work: Work): Promise<string> {
       at: toInstant(now),
     } as const;
     const draft = draftItem(work, { state, account, id: head.id, at: head.at });
-    const photoKeys: string[] = [];
-    try {
-      for (const photo of work.kind === 'ticketNote' ? (work.photos ?? []) : []) {
-        photoKeys.push(await photoStore.keep(accountKey(account), photo));
-      }
-      // Only what the next launch will be able to read counts as saved.
-      const item = outboxItemSchema.parse({
-        ...head,
-        ...draft,
-        body: { ...draft.body, photoKeys },
-      });
-      await writeItems(account, [item]);
-      scope.put(itemQueued(item));
-      return item.id;
-    } catch {
-      await removePhotos(account, photoKeys);
-      throw new Refusal(0, 'not_saved', 'Not saved. Free some space on this phone and try again');
-    }
+    const photos = work.kind === 'ticketNote' ? (work.photos ?? []) : [];
+    const item = await store(account, { ...head, ...draft }, photos);
+    scope.put(itemQueued(item));
+    return item.id;
   });
 }
 

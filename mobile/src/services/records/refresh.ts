@@ -52,8 +52,8 @@ export async function pollAlerts(after?: string): Promise<NotificationPage> {
   if (page.unreadCount !== scope.getState().copy.unreadAlerts) {
     scope.put(unreadCounted(page.unreadCount));
   }
-  // The first poll comes with the launch, which fetches everything anyway.
-  const fresh = known ? page.items.filter(alert => !known.has(alert.id)) : [];
+  // With no `after`, the page is history and not news.
+  const fresh = after ? page.items.filter(alert => !known?.has(alert.id)) : [];
   if (fresh.length > 0) {
     scope.put(serverApi.util.invalidateTags(['Alert']));
     const kinds = new Set(fresh.flatMap(alert => KIND_OF_TARGET[alert.targetType] ?? []));

@@ -11,7 +11,14 @@ let current: AppStore | null = null;
 const watchers = new Set<() => void>();
 
 function notifyWatchers(): void {
-  [...watchers].forEach(watcher => watcher());
+  for (const watcher of [...watchers]) {
+    try {
+      watcher();
+    } catch (error) {
+      // Thrown on, it would end whichever saga dispatched, and the outbox would stop sending.
+      console.error(error);
+    }
+  }
 }
 
 export function installStore(store: AppStore): void {
