@@ -94,7 +94,7 @@ export class Shift {
   private async awaitLimit(): Promise<void> {
     clearTimeout(this.limitTimer);
     if (!this.endIfPastLimit()) {
-      // The longest wait is bounded by the hour limit's own range, unless the clock is far out.
+      // A timer of more than 2^31 ms fires at once, and a clock that is far out could ask for one.
       const waitMs = Math.min(msToLimit(this.session) + PAST_LIMIT_MS, 2 ** 31 - 1);
       this.limitTimer = setTimeout(() => this.endIfPastLimit(), waitMs);
       await scheduleLimitWarning(this.session);

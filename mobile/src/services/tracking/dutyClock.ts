@@ -5,7 +5,7 @@ import { bestEffort } from '../storage';
 
 const KEY = 'tracking.serverAheadMs';
 /** A smaller difference is more likely a slow link than a wrong clock. */
-const TOLERANCE_MS = 30_000;
+const TOLERANCE_MS = 5000;
 
 let serverAheadMs: number | undefined;
 

@@ -31,6 +31,7 @@ interface FixedProps {
 export function FixedPin({ pin, number, tone, projection }: FixedProps): ReactElement {
   const styles = useStyles();
   const style = [styles.pin, standingAt(projection.toScreen(pin))];
+  const name = `Pin${number === undefined ? '' : ` ${number}`}: ${pin.label}`;
   const drawing = (
     <>
       <Icon name="map-marker" size={ICON_SIZE} tone={tone} />
@@ -44,11 +45,11 @@ export function FixedPin({ pin, number, tone, projection }: FixedProps): ReactEl
     </>
   );
   return pin.onPress ? (
-    <Touchable aria-label={`Pin: ${pin.label}`} onPress={() => pin.onPress?.()} style={style}>
+    <Touchable aria-label={name} onPress={() => pin.onPress?.()} style={style}>
       {drawing}
     </Touchable>
   ) : (
-    <View accessible role="img" aria-label={`Pin: ${pin.label}`} style={style}>
+    <View accessible role="img" aria-label={name} style={style}>
       {drawing}
     </View>
   );

@@ -76,7 +76,9 @@ export function sessionEvents(session: DutySession, clock: OrgTime, now: number)
       icon: 'map-marker-distance',
       tone: 'warning',
       title: MARK_LABELS.late_excursion,
-      lines: ['Outside the work area, but back before the pings arrived, so duty went on.'],
+      lines: [
+        'Outside the work area. The pings came too late to stop duty, so the time still counts.',
+      ],
       meta: spanText(from, to, clock),
     })),
     evidence && {
