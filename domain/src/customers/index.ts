@@ -1,4 +1,5 @@
 export * from './edits';
+export * from './form';
 export * from './import';
 export * from './refusals';
 export * from './schemas';

@@ -103,7 +103,7 @@ describe('files as people save them', () => {
       sheet: 'North',
       sheets: ['Notes', 'North', 'South'],
       preview: [{ name: 'Ana' }],
-      problems: [{ message: expect.stringContaining('Only the sheet "North"') }],
+      problems: [{ message: expect.stringContaining('Import "South" separately') }],
     });
     expect((await preview(file, 'sheet=South')).body.preview).toMatchObject([{ name: 'Bo' }]);
   });
@@ -130,12 +130,12 @@ describe('files as people save them', () => {
       ),
     ).toEqual(
       [
-        /^4 Name: Required/,
+        /^4 The row has no name/,
         /^5 .*already in row 2/,
         /^6 Phone: .*rounded/,
         /^7 Balance: "1.500" could have/,
         /^8 Latitude and longitude/,
-        /^9 .*7 values under 6/,
+        /^9 .*6 columns and this row has 7/,
         /^10 Latitude/,
       ].map(pattern => expect.stringMatching(pattern)),
     );
@@ -219,7 +219,7 @@ describe('importing', () => {
   test('passwords and unmapped columns are not stored, and passwords cannot be mapped', async () => {
     const isp = await freshIsp();
     const file =
-      'name,street,city,portal_login,portal_pass,note\nAna,Lake Rd,Dhaka,ana,hunter2,vip';
+      'name,city,street,portal_login,portal_pass,note\nAna,Dhaka,Lake Rd,ana,hunter2,vip';
     expect(JSON.stringify(await isp.load(file))).not.toContain('hunter2');
     const stored = await server.sql(isp.organisation.id, sql`select * from customers`);
     expect(stored).toMatchObject([{ accountNo: 'ana', addressText: 'Lake Rd, Dhaka' }]);

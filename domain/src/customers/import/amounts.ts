@@ -1,6 +1,6 @@
-import { Refusal, toLatinDigits } from '../../common';
+import { Refusal } from '../../common';
 import { type Currency, type DecimalMark, parseAmount } from '../../money/amounts';
-import { type Cell, cellText, quoted, readText } from './cells';
+import { type Cell, cellText, plainFigures, quoted, readText } from './cells';
 import { RowFault } from './refusals';
 
 /** "1.500" and "1,500": one mark, which could set off thousands or decimals. */
@@ -23,7 +23,7 @@ export class AmountColumn {
   }
 
   see(cell: Cell): void {
-    const text = typeof cell === 'string' ? toLatinDigits(cellText(cell)) : '';
+    const text = typeof cell === 'string' ? plainFigures(cellText(cell)) : '';
     const [last, previous] = (text.match(/\d[.,](?=\d)/g) ?? []).map(pair => pair[1]).reverse();
     if (last === undefined || EXPONENT.test(text)) {
       return;
@@ -53,7 +53,7 @@ export class AmountColumn {
 
   /** Minor units, or undefined for an empty cell. */
   read(cell?: Cell): number | undefined {
-    const text = toLatinDigits(readText(cell));
+    const text = plainFigures(readText(cell));
     try {
       if (text === '') {
         return undefined;

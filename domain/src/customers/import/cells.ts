@@ -13,7 +13,7 @@ export interface SheetRow {
 /** Control characters, and the marks that pasted text brings along. Joiners belong to words. */
 const INVISIBLE = /\p{Cc}|[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|##+)$/;
-const NOTHING = /^(null|\\N|n\/a|nan|[-–—])$/i;
+const NOTHING = /^(NULL|null|\\N|N\/A|n\/a|NaN|nan|[-–—])$/;
 
 /** Spreadsheets keep 15 digits; the rest is noise from binary fractions. */
 const numberText = (value: number): string => String(Number(value.toPrecision(15)));
@@ -23,6 +23,10 @@ export function cellText(cell: Cell = ''): string {
     ? numberText(cell)
     : cell.replace(INVISIBLE, ' ').replace(/\s+/g, ' ').trim().normalize('NFC');
 }
+
+/** Digits and marks of any script or width, as ASCII. */
+export const plainFigures = (text: string): string =>
+  toLatinDigits(text).replace(/[，－．]/g, mark => mark.normalize('NFKC'));
 
 export const isEmptyRow = (cells: readonly Cell[]): boolean =>
   cells.every(cell => cellText(cell) === '');
@@ -64,7 +68,7 @@ export function readCode(cell?: Cell): string {
 }
 
 export function readDegrees(cell?: Cell): number | undefined {
-  const text = toLatinDigits(readText(cell));
+  const text = plainFigures(readText(cell));
   const plain = text.replace(/[,٫]/, '.').replace('−', '-').replace(/ ?°$/, '');
   if (text !== '' && !/^[-+]?\d*\.?\d+(e[-+]?\d+)?$/i.test(plain)) {
     throw new RowFault(`${quoted(text)} is not in decimal degrees, like 23.8103`);
@@ -74,7 +78,7 @@ export function readDegrees(cell?: Cell): number | undefined {
 
 /** Latitude and longitude in one cell. */
 export function readDegreesPair(cell?: Cell): Array<number | undefined> {
-  const text = toLatinDigits(readText(cell));
+  const text = plainFigures(readText(cell));
   const parts = text.split(/ ?; ?|,? /.test(text) ? / ?; ?| ?, | / : ',');
   // Without a point, "23,8103" is likelier one number than two.
   if (text !== '' && (parts.length !== 2 || /^-?[1-9]\d*,\d+$/.test(text))) {

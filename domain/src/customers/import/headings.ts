@@ -34,7 +34,7 @@ const HEADINGS: Record<DataRole, string[]> = {
   balance: [...OWED, ...DEPOSIT, ...list('balance accountbalance currentbalance saldo ব্যালেন্স')],
 };
 
-/** Columns that are joined from left to right. A name's parts count only if no whole is there. */
+/** Columns that are joined, in this order. A name's parts count only if no whole is there. */
 const PARTS: Partial<Record<DataRole, string[]>> = {
   name: list('firstname middlename lastname surname'),
   phone: list('phone1 phone2 mobile1 mobile2'),
@@ -145,6 +145,15 @@ export function mapColumns(
     }
     return { heading, role: secret ? 'skip' : role, secret, example: '' };
   });
+}
+
+/** The places of a role's columns, in the order in which their values are joined. */
+export function placesOf(columns: readonly ImportColumn[], role: ColumnRole): number[] {
+  const parts = (role !== 'skip' && PARTS[role]) || [];
+  const rank = (place: number): number => parts.indexOf(keyOf(columns[place]!.heading));
+  return [...columns.keys()]
+    .filter(place => columns[place]!.role === role)
+    .sort((one, other) => rank(one) - rank(other));
 }
 
 /** Why these columns cannot be imported, if they cannot. */

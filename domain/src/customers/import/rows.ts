@@ -16,6 +16,7 @@ import type { BalanceMeaning, ColumnRole, ImportColumn } from './schemas';
 /** All that is settled for a file before any row becomes a customer. */
 export interface RowRules {
   columns: readonly ImportColumn[];
+  places: Record<ColumnRole, number[]>;
   /** How many cells a row may have. */
   width: number;
   amounts: AmountColumn;
@@ -26,23 +27,17 @@ export interface RowRules {
 /** Reads each column that has a role, and names the column in a fault. */
 function read<Value>(
   cells: readonly Cell[],
-  { columns }: RowRules,
+  { places }: RowRules,
   role: ColumnRole,
   reader: (cell?: Cell) => Value,
 ): Value[] {
-  const values: Value[] = [];
-  columns.forEach((column, place) => {
-    try {
-      if (column.role === role) {
-        values.push(reader(cells[place]));
-      }
-    } catch (fault) {
-      throw fault instanceof RowFault
-        ? new RowFault(`${ROLE_LABELS[role]}: ${fault.message}`)
-        : fault;
-    }
-  });
-  return values;
+  try {
+    return places[role].map(place => reader(cells[place]));
+  } catch (fault) {
+    throw fault instanceof RowFault
+      ? new RowFault(`${ROLE_LABELS[role]}: ${fault.message}`)
+      : fault;
+  }
 }
 
 const joined = (parts: string[], separator: string): string | undefined =>
@@ -74,7 +69,7 @@ function checkShape(cells: readonly Cell[], { columns, width }: RowRules): void 
   const isShort = cells.length < columns.length && columns.some(column => column.secret);
   if (isShort || cells.length > width || !isEmptyRow(cells.slice(columns.length))) {
     throw new RowFault(
-      `The row has ${cells.length} values under ${columns.length} headings. Check its separators and quotation marks`,
+      `The headings have ${columns.length} columns and this row has ${cells.length}. Check its separators and quotation marks`,
     );
   }
   if (
@@ -105,7 +100,10 @@ export function readCustomerRow(cells: readonly Cell[], rules: RowRules): NewCus
     }
     const { path, message } = error.issues[0]!;
     const field = String(path[0]);
-    return new RowFault(`${ROLE_LABELS[FIELD_ROLES[field] ?? (field as ColumnRole)]}: ${message}`);
+    const label = ROLE_LABELS[FIELD_ROLES[field] ?? (field as ColumnRole)];
+    return new RowFault(
+      message === 'Required' ? `The row has no ${label.toLowerCase()}` : `${label}: ${message}`,
+    );
   } catch (fault) {
     if (fault instanceof RowFault) {
       return fault;

@@ -1,10 +1,10 @@
 import type { Currency } from '../../money/amounts';
 import { AmountColumn } from './amounts';
 import { type SheetRow, cellText, codeText, quoted } from './cells';
-import { isMinorUnitsHeading, mapColumns, meaningOfHeading } from './headings';
+import { isMinorUnitsHeading, mapColumns, meaningOfHeading, placesOf } from './headings';
 import { refuseImport } from './refusals';
 import type { RowRules } from './rows';
-import { type ImportColumn, type ImportQuery, MAX_IMPORT_ROWS } from './schemas';
+import { COLUMN_ROLES, type ImportColumn, type ImportQuery, MAX_IMPORT_ROWS } from './schemas';
 
 /** A first look at every row, for what only a whole column can tell. */
 export class ImportSurvey {
@@ -59,6 +59,9 @@ export class ImportSurvey {
     const { columns, amounts, answers, balanceColumn, narrowest } = this;
     return {
       columns,
+      places: Object.fromEntries(
+        COLUMN_ROLES.map(role => [role, placesOf(columns, role)]),
+      ) as RowRules['places'],
       amounts,
       // Some exports end every row but the headings with a separator.
       width: narrowest === Infinity ? columns.length : narrowest,

@@ -3,7 +3,7 @@ import type { Table } from './table';
 
 /** Whatever was guessed or left out for the file as a whole. */
 export function remarksOn(table: Table, survey: ImportSurvey, query: ImportQuery): ImportProblem[] {
-  const { header, legacyEncoding, name, sheets } = table;
+  const { header, legacyEncoding, name, passedOver } = table;
   const { balanceColumn, firstAccented } = survey;
   const remarks: ImportProblem[] = [];
   const remark = (message: string, row: number = header.row): number =>
@@ -17,8 +17,8 @@ export function remarksOn(table: Table, survey: ImportSurvey, query: ImportQuery
   if (survey.rowCount === 0) {
     remark('There are no customers below the headings');
   }
-  if (sheets.length > 1 && query.sheet === undefined) {
-    remark(`Only the sheet "${name}" was read. Import each other sheet separately`);
+  if (passedOver.length > 0) {
+    remark(`Only the sheet "${name}" was read. Import "${passedOver.join('", "')}" separately`);
   }
   if (balanceColumn && !survey.rules().balance) {
     remark(

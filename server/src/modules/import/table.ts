@@ -16,6 +16,8 @@ export interface Table extends Sheet {
   header: Header;
   /** The names of a workbook's sheets that hold anything. */
   sheets: string[];
+  /** The other sheets that may hold customers too. */
+  passedOver: string[];
 }
 
 interface Candidate {
@@ -68,7 +70,7 @@ export async function openTable(bytes: Buffer, query: ImportQuery): Promise<Tabl
     }
     candidates.push(candidate);
   }
-  const [best] = candidates.sort(
+  const [best, ...others] = candidates.sort(
     (one, other) => (other.header?.score ?? 0) - (one.header?.score ?? 0),
   );
   if (best?.fault && !best.header?.recognised) {
@@ -78,5 +80,8 @@ export async function openTable(bytes: Buffer, query: ImportQuery): Promise<Tabl
     throw refuseImport.noTable();
   }
   const { sheet, header } = best;
-  return { ...sheet, header, sheets, rows: () => rowsBelow(header, sheet) };
+  const passedOver = others
+    .filter(other => other.header?.recognised === header.recognised)
+    .flatMap(other => other.sheet.name ?? []);
+  return { ...sheet, header, sheets, passedOver, rows: () => rowsBelow(header, sheet) };
 }

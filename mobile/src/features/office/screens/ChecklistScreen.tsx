@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionButton, AppText, Column, IconAction, Panel, Row, TextField } from '../../../shared';
+import { FormScreen } from '../components/FormScreen';
+import { useChecklistForm } from '../hooks/useChecklistForm';
+
+export function ChecklistScreen(): ReactElement {
+  const form = useChecklistForm();
+  const { fields, append, remove, move } = form.steps;
+  return (
+    <FormScreen saveLabel="Save checklist" form={form}>
+      <AppText variant="meta">
+        New visits start with these steps. Visits that are already scheduled keep their own.
+      </AppText>
+      <Panel>
+        {fields.map(({ id }, place) => (
+          <Row key={id} gap="xs" style={styles.step}>
+            <Column grow>
+              <TextField
+                control={form.control}
+                name={`steps.${place}.label`}
+                label={`Step ${place + 1}`}
+              />
+            </Column>
+            <IconAction
+              icon="arrow-up"
+              label={`Move step ${place + 1} up`}
+              disabled={place === 0}
+              onPress={() => move(place, place - 1)}
+            />
+            <IconAction
+              icon="close"
+              label={`Remove step ${place + 1}`}
+              onPress={() => remove(place)}
+            />
+          </Row>
+        ))}
+        <ActionButton
+          kind="tinted"
+          icon="plus"
+          label="Add step"
+          disabled={form.isFull}
+          onPress={() => append({ label: '' })}
+        />
+      </Panel>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ step: { alignItems: 'flex-end' } });
