@@ -3,7 +3,7 @@ const shippedUntranspiled = [
   '@react-native[^/]*',
   '@react-navigation',
   '@notifee',
-  '@point-of-sale',
+
   '@reduxjs',
   'standard-navigation',
   'react-redux',

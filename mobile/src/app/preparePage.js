@@ -1,9 +1,13 @@
 /* eslint-env browser */
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { InteractionManager } from 'react-native';
 import { z } from 'zod';
 
 // zod compiles its checks with `new Function`, which the page's CSP forbids.
 z.config({ jitless: true });
+
+// Without a deadline, lists draw their later rows in an idle callback that a busy browser withholds.
+InteractionManager.setDeadline(16);
 
 document.fonts.add(new FontFace('MaterialDesignIcons', `url(${iconFont})`, { display: 'block' }));
 

@@ -3,6 +3,7 @@ import type { StaffNotification } from '@workforce/domain';
 import { randomUUID } from 'node:crypto';
 import { page, phone, testApp } from '../../../test/app';
 import { pushChannel } from '../../services/push';
+import { POLL_EVERY_MS } from '../../services/push/pollingChannel';
 import { signOut } from '../../services/session';
 
 const OVERLAP_MS = 60_000;
@@ -140,6 +141,20 @@ describe('system notifications', () => {
     expect(app.server.callsTo('GET /notifications').at(-1)?.query).toEqual({
       after: expect.any(String),
     });
+  });
+
+  test('the timer polls in front, and spares the data of a phone in a pocket', async () => {
+    const timers = jest.spyOn(globalThis, 'setInterval');
+    const app = await started();
+    const [tick] = timers.mock.calls.filter(([, ms]) => ms === POLL_EVERY_MS)[0];
+    timers.mockRestore();
+    app.send({ title: 'In front' });
+    await act(async () => tick());
+    await app.moveTo('background');
+    app.send({ title: 'In a pocket' });
+    await act(async () => tick());
+
+    expect(tray()).toEqual(['In front']);
   });
 
   test('a poll with no signal loses nothing', async () => {

@@ -1,6 +1,7 @@
 import type { Account } from '@workforce/domain';
+import { Platform } from 'react-native';
 import { z } from 'zod';
-import { onForeground } from '../device/appState';
+import { isInForeground, onForeground } from '../device/appState';
 import { pollAlerts } from '../records';
 import { accountStorage } from '../storage';
 import type { MessageHandler, PushChannel } from './PushChannel';
@@ -24,6 +25,9 @@ export interface PollingChannel extends PushChannel {
   /** One check now. Needs no timer, so it works in Android's background, and never rejects. */
   poll(): Promise<void>;
 }
+
+/** A pocketed phone spares its data and is polled by the location callback. A hidden tab is not. */
+const worthPolling = (): boolean => Platform.OS === 'web' || isInForeground();
 
 export function createPollingChannel(): PollingChannel {
   const handlers = new Set<MessageHandler>();
@@ -71,7 +75,7 @@ export function createPollingChannel(): PollingChannel {
 
     register(account: Account): Promise<void> {
       unregister();
-      const timer = setInterval(poll, POLL_EVERY_MS);
+      const timer = setInterval(() => worthPolling() && poll(), POLL_EVERY_MS);
       const stopWatching = onForeground(poll);
       current = {
         account,
