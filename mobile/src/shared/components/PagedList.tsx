@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, Platform, RefreshControl, StyleSheet } from 'react-native';
 import { readableColumn, space, usePalette } from '../../theme';
 import { ErrorNotice } from '../feedback/Notice';
 import { Skeleton } from '../feedback/Skeleton';
@@ -45,6 +45,8 @@ export function PagedList<Item>({
 
   return (
     <FlatList
+      // A keyboard must be able to scroll a list of plain cards.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyOf}
