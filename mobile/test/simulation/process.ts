@@ -17,6 +17,7 @@ const shared: Record<string, unknown> = {
   axios,
   zod,
   react: nodeRequire('react'),
+  'react-native': { Platform: { OS: 'android' } },
   'react-redux': nodeRequire('react-redux'),
 };
 
