@@ -4,7 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { Share } from 'react-native';
 import { page, phone, testApp } from '../../../test/app';
 import { aTicket } from '../../../test/aTicket';
-import { queueWork } from '../../services/outbox';
+import { flushOutbox, queueWork } from '../../services/outbox';
+import { currentAccount } from '../../services/session';
 
 const fix = { lat: 23.81, lng: 90.41, accuracyM: 10 };
 const customer = { id: randomUUID(), name: 'Nasrin Akter', accountNo: 'A-1', balanceDueMinor: 0 };
@@ -77,11 +78,12 @@ describe('signing out on duty', () => {
     const time = { at, receivedAt: at, recordedOffline: false };
     const session = beginSession({ ...app.account, id: randomUUID(), fix, time });
     app.server.on('GET /duty/sessions', page([session]));
-    app.server.on('POST /duty/checkout', { ...session, status: 'closed', endAt: at });
+    const closed = { ...session, status: 'closed', endAt: at };
+    app.server.on('POST /duty/checkout', closed);
     await app.start('Profile');
     await app.tap('Sign out');
     await screen.findByText(/You are still on duty/);
-    return app;
+    return { ...app, closed };
   }
 
   test('offers to check out first', async () => {
@@ -89,6 +91,20 @@ describe('signing out on duty', () => {
     await app.tap('Check out and sign out');
     await screen.findByLabelText('Password');
     expect(app.server.callsTo('POST /duty/checkout')).toHaveLength(1);
+  });
+
+  test('Cancel during a slow check-out keeps the person signed in', async () => {
+    const app = await atTheDialog();
+    let answer = () => {};
+    app.server.on('POST /duty/checkout', async () => {
+      await new Promise<void>(resolve => (answer = resolve));
+      return app.closed;
+    });
+    await app.tap('Check out and sign out');
+    await app.tap('Cancel');
+    await act(async () => answer());
+    await act(flushOutbox);
+    expect(currentAccount()).toEqual(app.account);
   });
 
   test('with no signal it warns of the unsent check-out, which stays on the phone', async () => {

@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function SignOutDialog({ visible, onClose }: Props): ReactElement {
-  const { onDuty, unsent, checkingOut, failure, signOut, checkOutAndSignOut } = useSignOut();
+  const { onDuty, unsent, checkingOut, failure, signOut, checkOutAndSignOut } = useSignOut(visible);
   const hasUnsent = unsent.waiting + unsent.pings > 0 && !checkingOut;
   return (
     <Prompt

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Failure, toFailure } from '../../../services/api';
 import {
   type OutboxSummary,
@@ -20,11 +20,18 @@ interface SignOut {
   checkOutAndSignOut(): void;
 }
 
-export function useSignOut(): SignOut {
+export function useSignOut(asking: boolean): SignOut {
   const onDuty = useAppSelector(state => selectOpenSession(state) !== null);
   const unsent = useOutboxSummary();
   const [checkingOut, setCheckingOut] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
+  const stillAsking = useRef(asking);
+  useEffect(() => {
+    stillAsking.current = asking;
+    return () => {
+      stillAsking.current = false;
+    };
+  }, [asking]);
 
   async function checkOutAndSignOut(): Promise<void> {
     setCheckingOut(true);
@@ -33,7 +40,8 @@ export function useSignOut(): SignOut {
       await queueWork({ kind: 'checkOut' });
       await flushOutbox();
       // Anything left keeps the dialog open, now with its warning.
-      if (selectOutboxSummary(getStore().getState()).waiting === 0) {
+      const { waiting, rejected } = selectOutboxSummary(getStore().getState());
+      if (stillAsking.current && waiting === 0 && rejected <= unsent.rejected) {
         await signOut();
       }
     } catch (error) {
