@@ -25,6 +25,9 @@ export interface OrganisationEntry {
 export interface DueSession {
   orgId: string;
   id: string;
+  startAt: string;
+  autoStopHours: number;
+  timeZone: string;
 }
 
 const enterCrossing = prepared(`select set_config('role', '${CROSSING_ROLE}', true)`)();
@@ -38,9 +41,14 @@ const candidates = prepared<SignInCandidate>(`
 const holder = prepared<TokenHolder>(`
   select org_id as "orgId", user_id as "userId", hash as "tokenHash" from tokens where hash = $1`);
 
+// Materialized, or with stale statistics the sort could walk the whole primary key.
 const due = prepared<DueSession>(`
-  select org_id as "orgId", id from duty_sessions
-  where settle_at <= $1 and (org_id, id) > ($2, $3) order by org_id, id limit $4`);
+  with due as materialized (
+    select org_id, id, start_at, auto_stop_hours from duty_sessions
+    where settle_at <= $1 and (org_id, id) > ($2, $3))
+  select org_id as "orgId", id, start_at as "startAt", auto_stop_hours as "autoStopHours",
+    (select time_zone from organisations o where o.org_id = slice.org_id) as "timeZone"
+  from (select * from due order by org_id, id limit $4) slice order by org_id, id`);
 
 const organisations = prepared<OrganisationEntry>(`
   select org_id as id, name, country, suspended, created_at as "createdAt"
@@ -70,7 +78,11 @@ export class Crossings {
   }
 
   /** The stop job: a slice of the sessions that are due, by organisation, following `after`. */
-  dueSessions(now: string, limit: number, after?: DueSession): Promise<DueSession[]> {
+  dueSessions(
+    now: string,
+    limit: number,
+    after?: Pick<DueSession, 'orgId' | 'id'>,
+  ): Promise<DueSession[]> {
     return this.read('jobs', due(now, after?.orgId ?? NIL, after?.id ?? NIL, limit));
   }
 

@@ -25,7 +25,7 @@ ${tenantTable(
   created_at timestamptz(3) not null,
   primary key (org_id)`,
 )}
-${crossingColumns('organisations', 'org_id, name, country, suspended, created_at')}
+${crossingColumns('organisations', 'org_id, name, country, time_zone, suspended, created_at')}
 
 ${tenantTable(
   'users',
