@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS, dayOf } from '@workforce/domain';
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { DHAKA, type Person } from '../server/test/support';
@@ -70,6 +71,7 @@ it('acceptance check 4: with the permission revoked, check-in is blocked with "L
   await device.tap('Check in');
   await device.see('Location needed');
   await device.see('Off duty');
+  expect(await device.button('Use a simulated position').count()).toBe(0);
   await device.screenshot('duty-blocked');
   await expect.poll(() => sessionsOf(technician)).toMatchObject([{ status: 'closed' }]);
 
@@ -286,4 +288,23 @@ it('sends no pings from a desk browser for a session that was begun on a phone',
   await device.see('Pings come from the device that you checked in on');
   await device.screenshot('duty-desk-dark');
   expect(await sessionsOf(technician)).toMatchObject([{ lastPingAt: null }]);
+});
+
+it('offers a simulated position with sample data, and records it as mocked', async () => {
+  const { technician, organisation } = await product.server.addIsp();
+  const position = JSON.stringify(DHAKA);
+  await product.server.sql(
+    organisation.id,
+    sql`update organisations set sample_position = ${position}::text::jsonb`,
+  );
+  const device = await onDutyTab(technician, { position: { ...north(9000), accuracyM: 2400 } });
+  await device.tap('Check in');
+  await device.see(/^Accurate to 2\.4 km so far/);
+  await device.screenshot('duty-simulated');
+  await device.tap('Use a simulated position');
+
+  await device.see('Every 5 minutes, from the simulated position');
+  await expect
+    .poll(() => sessionsOf(technician))
+    .toMatchObject([{ mocked: true, startLat: DHAKA.lat }]);
 });

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+import { isInForeground } from './appState';
 import { keyValue } from './keyValue';
 import { permissions } from './permissions';
 import { watchPositions } from './positionSource';
@@ -41,6 +43,10 @@ function remember(fix: Fix): void {
 
 /** The device's one watch runs at the pace of its most demanding listener. */
 function restartWatch(): void {
+  // iOS keeps only a watch that began in the foreground, so one that is too fast is left to run.
+  if (stopWatch && listeners.size > 0 && Platform.OS === 'ios' && !isInForeground()) {
+    return;
+  }
   stopWatch?.();
   const [fastest] = [...listeners].sort((a, b) => a.intervalMs - b.intervalMs);
   stopWatch = fastest

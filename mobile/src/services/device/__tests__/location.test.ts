@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { phone } from '../../../../test/phone';
 import { location } from '../location';
 
@@ -99,4 +99,25 @@ describe.each(['android', 'ios'] as const)('waiting for a fix on %s', os => {
     stop();
     expect(phone.gps.isWatching()).toBe(false);
   });
+});
+
+it('leaves the watch running when a wait ends while an iPhone on duty is in a pocket', async () => {
+  phone.permissions.set('location', 'granted');
+  const onFix = jest.fn();
+  const stop = location.watchOnDuty({ intervalMs: 300_000, onFix, onFault: jest.fn() });
+  const result = location.waitForFix({ accuracyM: 50 });
+  await settle();
+  const begunInForeground = phone.gps.state.options;
+
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+  phone.gps.moveTo({ ...office, accuracyM: 20 });
+  await result;
+  expect(phone.gps.state.options).toBe(begunInForeground);
+  phone.gps.moveTo({ ...office, accuracyM: 30 });
+  expect(onFix).toHaveBeenCalledTimes(2);
+
+  stop();
+  AppState.currentState = currentState;
+  expect(phone.gps.isWatching()).toBe(false);
 });
