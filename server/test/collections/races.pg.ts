@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { DHAKA, startServer } from '../support';
+import { DHAKA, openTestEngine, startServer } from '../support';
 
-const server = await startServer({ engine: 'postgresql' });
+const server = await startServer({ engine: await openTestEngine('postgresql') });
 afterAll(server.close);
 
 const fifty = <Value>(make: (index: number) => Promise<Value>) =>

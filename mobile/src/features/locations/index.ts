@@ -1,4 +1,6 @@
 import type { ScreenEntry } from '../../shared';
+import { LocationDetailScreen } from './screens/LocationDetailScreen';
+import { LocationsScreen } from './screens/LocationsScreen';
 
 declare global {
   interface AppRoutes {
@@ -7,4 +9,12 @@ declare global {
   }
 }
 
-export const locationsScreens: ScreenEntry[] = [];
+export const locationsScreens: ScreenEntry[] = [
+  { name: 'Locations', path: 'locations', title: 'Missing locations', component: LocationsScreen },
+  {
+    name: 'LocationDetail',
+    path: 'locations/:taskId',
+    title: 'Customer location',
+    component: LocationDetailScreen,
+  },
+];

@@ -12,7 +12,7 @@ function firstAtOrAfter(keys: readonly string[], wanted: string): number {
   let [low, high] = [0, keys.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    [low, high] = keys[middle] < wanted ? [middle + 1, high] : [low, middle];
+    [low, high] = keys[middle]! < wanted ? [middle + 1, high] : [low, middle];
   }
   return low;
 }
@@ -22,6 +22,10 @@ export class Chunk {
   readonly entries: Entry[] = [];
   /** Sorted `term slot` pairs; null after a change of terms. */
   private keys: string[] | null = null;
+
+  get isIndexed(): boolean {
+    return this.keys !== null;
+  }
 
   put(slot: number, entry: Entry): void {
     if (this.entries[slot]?.[1] !== entry[1]) {
@@ -48,11 +52,14 @@ export class Chunk {
    */
   collect(prefixes: readonly string[], found: Set<Entry>, limit: number): void {
     const keys = this.index();
-    const [[start, end]] = prefixes
-      .map(prefix => [firstAtOrAfter(keys, prefix), firstAtOrAfter(keys, `${prefix}\uffff`)])
-      .sort((a, b) => a[1] - a[0] - (b[1] - b[0]));
+    const { start, end } = prefixes
+      .map(prefix => ({
+        start: firstAtOrAfter(keys, prefix),
+        end: firstAtOrAfter(keys, `${prefix}\uffff`),
+      }))
+      .reduce((rarest, run) => (run.end - run.start < rarest.end - rarest.start ? run : rarest));
     for (let at = start; at < end && found.size < limit; at++) {
-      const entry = this.entries[Number(keys[at].slice(keys[at].indexOf(' ')))];
+      const entry = this.entries[Number(keys[at]!.split(' ')[1])]!;
       if (prefixes.every(prefix => entry[1].includes(` ${prefix}`))) {
         found.add(entry);
       }

@@ -11,6 +11,9 @@ const MARK = `${PREFIX}mark`;
 const markSchema = z.object({ since: z.string(), size: z.number(), whole: z.boolean() });
 const chunkSchema = z.array(entrySchema);
 
+/** About 100 kB, which a poor link fetches in time and a slow phone checks in one go. */
+export const FEED_PAGE_SIZE = 500;
+
 /** Making search terms is the slowest step, so it pauses after this many customers. */
 const SLICE_SIZE = 100;
 
@@ -22,6 +25,7 @@ export interface CopySources {
     remove(name: string): Promise<void>;
   };
   fetchChanges(since: string | undefined): Promise<CustomerFeed>;
+  letScreenDraw(): Promise<void>;
   /** Aborted at sign-out, after which nothing may be written. */
   signal: { readonly aborted: boolean };
   onChange(state: CopyState): void;
@@ -34,8 +38,6 @@ export interface CopyState {
   /** Why the last refresh failed. */
   error: unknown;
 }
-
-const letScreenDraw = (): Promise<void> => new Promise(resolve => setTimeout(resolve, 0));
 
 /** One account's copy of its organisation's customers, kept up to date by changes only. */
 export class CustomerCopy {
@@ -82,7 +84,7 @@ export class CustomerCopy {
       if (directory.size < Math.min(mark.size, (number + 1) * CHUNK_SIZE)) {
         return;
       }
-      directory.chunks[number].index();
+      directory.chunks[number]!.index();
     }
     this.directory = directory;
     this.since = mark.since;
@@ -117,18 +119,21 @@ export class CustomerCopy {
     const { directory } = this;
     for (let start = 0; start < items.length; start += SLICE_SIZE) {
       if (start > 0) {
-        await letScreenDraw();
+        await this.sources.letScreenDraw();
       }
       const entries = items.slice(start, start + SLICE_SIZE).map(item => directory.entryOf(item));
       directory.put(entries).forEach(number => this.unsaved.add(number));
+    }
+    for (const chunk of directory.chunks.filter(({ isIndexed }) => !isIndexed)) {
+      await this.sources.letScreenDraw();
+      chunk.index();
     }
   }
 
   private async save(): Promise<void> {
     const { directory, since, whole } = this;
     for (const number of [...this.unsaved]) {
-      directory.chunks[number].index();
-      await this.write(PREFIX + number, directory.chunks[number].entries);
+      await this.write(PREFIX + number, directory.chunks[number]!.entries);
       this.unsaved.delete(number);
     }
     await this.write(MARK, { since, size: directory.size, whole });

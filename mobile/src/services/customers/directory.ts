@@ -49,7 +49,7 @@ export class Directory {
     const place = this.places.get(id);
     return place === undefined
       ? undefined
-      : this.customerOf(this.chunks[Math.floor(place / CHUNK_SIZE)].entries[place % CHUNK_SIZE]);
+      : this.customerOf(this.chunks[Math.floor(place / CHUNK_SIZE)]!.entries[place % CHUNK_SIZE]!);
   }
 
   /** The best matches, whole terms first. With no text, everyone if they are few, else nobody. */
@@ -64,7 +64,7 @@ export class Directory {
     const ranked = [...wholeTerms, ...ways].flatMap(prefixes => {
       const before = found.size;
       for (let at = 0; at < this.chunks.length && found.size < MAX_MATCHES; at++) {
-        this.chunks[at].collect(prefixes, found, MAX_MATCHES);
+        this.chunks[at]!.collect(prefixes, found, MAX_MATCHES);
       }
       return [...found].slice(before).sort(byName);
     });

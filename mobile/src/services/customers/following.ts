@@ -4,10 +4,7 @@ import { onForeground } from '../device/appState';
 import { whileSignedIn } from '../session';
 import { type RootState, requireScope, watchState } from '../state';
 import { accountStorage } from '../storage';
-import { CustomerCopy, type CopyState } from './customerCopy';
-
-/** About 200 kB, which a poor link can still fetch before the request times out. */
-const PAGE_SIZE = 1000;
+import { CustomerCopy, FEED_PAGE_SIZE, type CopyState } from './customerCopy';
 
 let copy: CustomerCopy | null = null;
 let state: CopyState | null = null;
@@ -43,11 +40,12 @@ function follow(account: Account): () => void {
       request(
         {
           url: '/customers/changes',
-          params: { since, limit: PAGE_SIZE },
+          params: { since, limit: FEED_PAGE_SIZE },
           reply: customerFeedSchema,
         },
         scope,
       ),
+    letScreenDraw: () => new Promise(resolve => setTimeout(resolve, 0)),
     signal: scope.signal,
     onChange: show,
   });

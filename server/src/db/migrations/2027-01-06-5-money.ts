@@ -1,5 +1,13 @@
 import { tenantTable } from './walls';
 
+/** A set for each status, so that a look-up by customer cannot be planned as a walk along one. */
+const taskListIndexes = (status: string): string => `
+create index on location_tasks (org_id, changed_at, id) where status = '${status}';
+create index on location_tasks (org_id, changed_at, id)
+  where status = '${status}' and assignee_id is null;
+create index on location_tasks (org_id, assignee_id, changed_at, id)
+  where status = '${status}' and assignee_id is not null;`;
+
 export default `
 ${tenantTable(
   'collections',
@@ -54,8 +62,5 @@ ${tenantTable(
 )}
 create unique index on location_tasks (org_id, customer_id) where status <> 'captured';
 create index on location_tasks (org_id, customer_id) where status = 'captured';
-create index on location_tasks (org_id, status, changed_at, id);
-create index on location_tasks (org_id, status, changed_at, id) where assignee_id is null;
-create index on location_tasks (org_id, assignee_id, status, changed_at, id)
-  where assignee_id is not null;
+${['pending', 'skipped', 'captured'].map(taskListIndexes).join('')}
 `;
