@@ -15,7 +15,7 @@ const PATHS: [string, string, RegExp][] = [
   ['android/app/build.gradle', 'android/app', /\bfile\("([^"]+)"\)/g],
   ['ios/Podfile', 'ios', /:path => '([^']+)'/g],
   ['ios/Podfile', '../node_modules', /node_file\('([^']+)'\)/g],
-  ['ios/IspWorkforce.xcodeproj/project.pbxproj', 'ios', /= (IspWorkforce\/[\w./]+);/g],
+  ['ios/IspWorkforce.xcodeproj/project.pbxproj', 'ios', /[=] (IspWorkforce\/[\w./]+);/g],
   ['ios/IspWorkforce.xcodeproj/project.pbxproj', 'ios', /\$SRCROOT\/([\w.-]+)/g],
 ];
 

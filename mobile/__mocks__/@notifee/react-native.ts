@@ -18,7 +18,9 @@ export const AlarmType = {
 
 const { state } = notifee;
 const onAndroid = () => Platform.OS === 'android';
-const open = (page: string) => async () => void state.opened.push(page);
+const open = (page: string) => async () => {
+  state.opened.push(page);
+};
 let runner: ((notification: Notification) => Promise<void>) | undefined;
 
 function canShow({ android }: Notification) {
@@ -79,12 +81,18 @@ export default {
 
   onForegroundEvent(listener: (event: Event) => void) {
     state.listeners.add(listener);
-    return () => void state.listeners.delete(listener);
+    return () => {
+      state.listeners.delete(listener);
+    };
   },
   onBackgroundEvent: jest.fn(),
 
-  registerForegroundService: (task: typeof runner) => void (runner = task),
-  stopForegroundService: async () => void (state.service = null),
+  registerForegroundService: (task: typeof runner) => {
+    runner = task;
+  },
+  stopForegroundService: async () => {
+    state.service = null;
+  },
 
   isBatteryOptimizationEnabled: async () => onAndroid() && state.batterySaver,
   getPowerManagerInfo: async () => ({ activity: null }),

@@ -27,7 +27,9 @@ export function addEventListener(listener: (now: ReturnType<typeof snapshot>) =>
   const report = () => listener(snapshot());
   state.listeners.add(report);
   Promise.resolve().then(() => state.listeners.has(report) && report());
-  return () => void state.listeners.delete(report);
+  return () => {
+    state.listeners.delete(report);
+  };
 }
 
 export default { configure, fetch, refresh, addEventListener };

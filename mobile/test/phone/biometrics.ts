@@ -12,7 +12,9 @@ const { state, reset } = lasting('biometrics', () => ({
 export const biometrics = {
   state,
   reset,
-  enrol: (enrolled = true) => void (state.enrolled = enrolled),
+  enrol: (enrolled = true) => {
+    state.enrolled = enrolled;
+  },
   /** Reaches the open prompt, or the next one. */
   touch(touches: Touch[]) {
     state.touches.push(...touches);

@@ -73,8 +73,12 @@ export const gps = {
     state.place = null;
     fail(2, 'Location not available (FusedLocationProvider).');
   },
-  switchOn: (on: boolean) => void (state.switchedOn = on),
+  switchOn: (on: boolean) => {
+    state.switchedOn = on;
+  },
   /** Android gives a hidden app positions only through a location foreground service. */
-  setScreenOff: (off: boolean) => void (state.screenOff = off),
+  setScreenOff: (off: boolean) => {
+    state.screenOff = off;
+  },
   isWatching: () => state.options !== null,
 };

@@ -56,7 +56,11 @@ export const notifee = {
     state.listeners.forEach(listener => listener({ type: PRESS, detail: { notification } }));
   },
   foregroundService: () => state.service,
-  setExactAlarms: (allowed: boolean) => void (state.exactAlarms = allowed),
-  setBatterySaver: (on: boolean) => void (state.batterySaver = on),
+  setExactAlarms: (allowed: boolean) => {
+    state.exactAlarms = allowed;
+  },
+  setBatterySaver: (on: boolean) => {
+    state.batterySaver = on;
+  },
   openedSettings: () => state.opened,
 };

@@ -17,7 +17,9 @@ const { state, reset } = lasting('permissions', () => ({
 export const permissions = {
   state,
   reset,
-  set: (kind: PermissionKind, grant: Grant) => void (state.grants[kind] = grant),
+  set: (kind: PermissionKind, grant: Grant) => {
+    state.grants[kind] = grant;
+  },
   settingsOpened: () => state.settingsOpened,
   mayLocate: () => ['granted', 'approximate'].includes(state.grants.location),
 };

@@ -13,9 +13,13 @@ export const storage = {
   state,
   reset,
   /** As on a full disk. */
-  failWrites: (fail: boolean) => void (state.writesFail = fail),
+  failWrites: (fail: boolean) => {
+    state.writesFail = fail;
+  },
   /** A locked iPhone hides keychain items of the default kind. */
-  lockScreen: (locked: boolean) => void (state.locked = locked),
+  lockScreen: (locked: boolean) => {
+    state.locked = locked;
+  },
   assertWritable() {
     if (state.writesFail) {
       throw new Error('database or disk is full');

@@ -17,7 +17,9 @@ async function openDuty(account = anAccount()) {
   return { ...app, duty };
 }
 
-beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+});
 afterEach(async () => {
   await act(async () => stopTracking());
   jest.useRealTimers();

@@ -28,7 +28,7 @@ export const msToLimit = (session: Shown<DutySession>): number =>
 
 /** Each step on the device waits for the last, so that a stop cannot overtake a start. */
 let deviceSteps: Promise<unknown> = Promise.resolve();
-let serviceHolder: Shift | null = null;
+let serviceHolder: symbol | null = null;
 
 function inTurn(step: () => Promise<unknown>): Promise<unknown> {
   deviceSteps = deviceSteps.then(step).catch(console.warn);
@@ -41,6 +41,8 @@ function inTurn(step: () => Promise<unknown>): Promise<unknown> {
  */
 export class Shift {
   ended = false;
+  /** Tells this shift's hold on the foreground service from the next one's. */
+  private readonly claim = Symbol('shift');
   private memory: ShiftMemory | null = null;
   private stopWatch: Unsubscribe | undefined;
   private limitTimer: ReturnType<typeof setTimeout> | undefined;
@@ -79,7 +81,9 @@ export class Shift {
     reportStatus(NOT_TRACKING);
     inTurn(withdrawWarnings);
     // The service outlasts the upload that learned of the stop, and the poll that brings its alert.
-    this.syncing.then(() => inTurn(async () => serviceHolder === this && backgroundWork.stop()));
+    this.syncing.then(() =>
+      inTurn(async () => serviceHolder === this.claim && backgroundWork.stop()),
+    );
   }
 
   private async recall(checkedInHere: boolean): Promise<void> {
@@ -119,7 +123,7 @@ export class Shift {
       reportStatus({ source: 'device', obstacle: null });
       const { onFix, onFault } = this;
       this.stopWatch = location.watchOnDuty({ intervalMs: PING_INTERVAL_MS, onFix, onFault });
-      serviceHolder = this;
+      serviceHolder = this.claim;
       await backgroundWork.start({
         title: 'On duty',
         body: `Your position is recorded every ${PING_INTERVAL_MS / 60_000} minutes until you check out.`,

@@ -16,7 +16,9 @@ afterEach(() => {
 const settle = () => jest.advanceTimersByTimeAsync(0);
 
 describe.each(['android', 'ios'] as const)('waiting for a fix on %s', os => {
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', os));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', os);
+  });
 
   it('reports each accuracy of a phone that stands still, and takes exactly the limit', async () => {
     const seen: number[] = [];
