@@ -40,10 +40,11 @@ test('acceptance check 8: an offline collection of 1500.00 is PENDING, then gets
   expect((await technician.ok.get('/collections')).items).toEqual([]);
 
   // The first reply is lost on its way back, so the phone sends the payment again.
+  let lostStatus: number | undefined;
   await phone.page.route(
     '**/collections',
     async route => {
-      await route.fetch();
+      lostStatus = (await route.fetch()).status();
       await route.abort();
     },
     { times: 1 },
@@ -51,6 +52,7 @@ test('acceptance check 8: an offline collection of 1500.00 is PENDING, then gets
   await phone.setOffline(false);
   await phone.see('Receipt 000001');
   await phone.seeNo('Receipt PENDING');
+  expect(lostStatus).toBe(200);
 
   await phone.tap('Back');
   await phone.see('1 receipt · 1,500.00 cash');

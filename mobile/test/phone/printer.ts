@@ -30,7 +30,7 @@ export const printer = {
   name: 'MTP-II',
   address: '66:22:B3:0A:41:7C',
   uuid: '5B1E0C52-7A0D-4C55-9B43-2F6E8D11A41C',
-  set: (changes: Partial<typeof state>) => void Object.assign(state, changes),
+  set: (changes: Partial<typeof state>) => Object.assign(state, changes),
   requirePermission() {
     const kind = Number(Platform.Version) >= ANDROID_12 ? 'bluetooth' : 'location';
     if (permissions.state.grants[kind] !== 'granted') {

@@ -43,7 +43,9 @@ function world(size: number) {
       onChange: next => (state = next),
       storage: {
         get: async (name, schema) => parseStored(disk.values.get(name), schema),
-        remove: async name => void disk.values.delete(name),
+        async remove(name) {
+          disk.values.delete(name);
+        },
         async set(name, value) {
           if (disk.full) throw new Error('The disk is full');
           disk.writes++;

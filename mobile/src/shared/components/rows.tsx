@@ -73,7 +73,9 @@ export function RecordCard({
       <Column gap="xs" grow>
         <Row wrap style={styles.top}>
           <View style={[styles.heading, { flexBasis: narrowestHeading * fontScale }]}>
-            <AppText variant="strong">{title}</AppText>
+            <AppText variant="strong" style={styles.cardTitle}>
+              {title}
+            </AppText>
             {meta ? <AppText variant="meta">{meta}</AppText> : null}
           </View>
           {trailing}
@@ -116,7 +118,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1, minWidth: 0 },
-  rowTitle: { fontWeight: '600' },
+  // A name in a right-to-left script would otherwise sit at the far edge, away from its meta line.
+  rowTitle: { fontWeight: '600', textAlign: 'left' },
+  cardTitle: { textAlign: 'left' },
   card: { flexDirection: 'row', alignItems: 'flex-start', padding: space.md },
   heading: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   top: { alignItems: 'flex-start' },

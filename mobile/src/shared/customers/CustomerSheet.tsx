@@ -42,7 +42,7 @@ export function CustomerSheet({ title, chosenId, onChoose, onClose }: Props): Re
       title={title}
       value={chosenId}
       options={matches.items?.map(choiceOf)}
-      search={{ text, onChange: setText, label: 'Search customers' }}
+      search={{ text, onChange: setText, label: 'Search customers', autoFocus: true }}
       emptyText={whyNone(text, matches)}
       loadError={matches.error}
       onRetry={refreshCustomers}

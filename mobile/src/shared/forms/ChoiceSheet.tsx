@@ -20,7 +20,7 @@ export interface ChoiceSource<Value> {
   /** Undefined while loading. */
   options: readonly Choice<Value>[] | undefined;
   /** Hands the search to the caller, who then supplies the matching options. */
-  search?: { text: string; onChange: (text: string) => void; label?: string };
+  search?: { text: string; onChange: (text: string) => void; label?: string; autoFocus?: boolean };
   loadError?: unknown;
   onRetry?: () => unknown;
   emptyText?: string;
@@ -68,6 +68,7 @@ export function ChoiceSheet<Value>({
             label={search?.label ?? 'Search'}
             value={search?.text ?? filter}
             onChange={search?.onChange ?? setFilter}
+            autoFocus={search?.autoFocus}
           />
         )}
         <ErrorNotice error={loadError} onRetry={onRetry} />

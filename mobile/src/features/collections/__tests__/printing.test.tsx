@@ -86,7 +86,9 @@ test.each(['android', 'ios'] as const)(
 
     await app.tap('Printer settings');
     const wide = await screen.findByRole('tab', { name: '80 mm' });
-    await act(async () => void fireEvent.press(wide));
+    await act(async () => {
+      fireEvent.press(wide);
+    });
     await app.tap('Back');
 
     expect((await printed(app)).rows.slice(2, 6)).toEqual([
