@@ -114,7 +114,7 @@ test('a correction that overlaps is refused beside its field, and nothing typed 
   await phone.field('Reason').fill('Fibre cut, worked late');
   await fillTime(phone, 'End', ago(5 * HOUR));
   await phone.tap('Save correction');
-  await phone.see('That time overlaps another duty session');
+  await phone.see(/^That time overlaps another duty session: .*M to now$/);
   await look(phone, 'correction-refused');
 
   await fillTime(phone, 'End', ago(7 * HOUR));

@@ -46,7 +46,7 @@ create unique index duty_sessions_one_open on duty_sessions (org_id, user_id) wh
 create index on duty_sessions (org_id, user_id, start_at);
 create index on duty_sessions (settle_at) where settle_at is not null;
 create index on duty_sessions (org_id, end_at) where end_at is not null and not trail_deleted;
-${crossingColumns('duty_sessions', 'org_id, id, settle_at')}
+${crossingColumns('duty_sessions', 'org_id, id, settle_at, start_at, auto_stop_hours')}
 
 ${tenantTable(
   'pings',

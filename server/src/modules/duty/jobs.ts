@@ -4,48 +4,47 @@ import type { DueSession } from '../../db';
 import { loggable } from '../../http';
 import type { Job, JobContext } from '../../jobs';
 import { expireTrails } from './queries/pings';
-import { settleDue } from './settle';
+import { applyStops } from './settle';
 
-const SESSIONS_PER_SEARCH = 2000;
+const SESSIONS_PER_SEARCH = 5000;
 const SESSIONS_PER_WRITE = 250;
-const ORGANISATIONS_AT_ONCE = 4;
+const ORGANISATIONS_AT_ONCE = 6;
 const TRAILS_PER_WRITE = 50;
 
 /** Cuts sessions that come sorted by organisation into runs of one organisation each. */
-function batchesOf(due: DueSession[]): { orgId: string; ids: string[] }[] {
-  const batches: { orgId: string; ids: string[] }[] = [];
-  for (const { orgId, id } of due) {
+function batchesOf(due: DueSession[]): DueSession[][] {
+  const batches: DueSession[][] = [];
+  for (const session of due) {
     const last = batches.at(-1);
-    if (last?.orgId === orgId && last.ids.length < SESSIONS_PER_WRITE) {
-      last.ids.push(id);
+    if (last?.[0]?.orgId === session.orgId && last.length < SESSIONS_PER_WRITE) {
+      last.push(session);
     } else {
-      batches.push({ orgId, ids: [id] });
+      batches.push([session]);
     }
   }
   return batches;
 }
 
 /** A batch that fails is halved until the session at fault stands alone; the next pass retries it. */
-async function settleBatch(
-  context: JobContext,
-  orgId: string,
-  ids: string[],
-  now: number,
-): Promise<void> {
-  if (context.signal.aborted) {
+async function settleBatch(context: JobContext, batch: DueSession[]): Promise<void> {
+  const { crossings, clock, log, signal } = context;
+  const { orgId, id } = batch[0]!;
+  if (signal.aborted) {
     return;
   }
   try {
-    await settleDue(context.crossings.gateOf(orgId).trip, { ids }, now);
+    // No ping waits to be judged, so the search has no need to read a fence across organisations.
+    const sessions = batch.map(session => ({ ...session, geofence: null }));
+    // An alert is dated as it is written, or a phone that polls meanwhile would look past it.
+    await applyStops(crossings.gateOf(orgId).trip, sessions, clock());
   } catch (error) {
-    if (ids.length === 1) {
-      const failure = { orgId, sessionId: ids[0], error: loggable(error) };
-      context.log.error(failure, 'a duty session could not be stopped');
+    if (batch.length === 1) {
+      log.error({ orgId, sessionId: id, error: loggable(error) }, 'a session could not be stopped');
       return;
     }
-    const half = Math.ceil(ids.length / 2);
-    await settleBatch(context, orgId, ids.slice(0, half), now);
-    await settleBatch(context, orgId, ids.slice(half), now);
+    const half = Math.ceil(batch.length / 2);
+    await settleBatch(context, batch.slice(0, half));
+    await settleBatch(context, batch.slice(half));
   }
 }
 
@@ -59,12 +58,7 @@ export const autoStop: Job = {
     let due: DueSession[] = [];
     do {
       due = await context.crossings.dueSessions(startedAt, SESSIONS_PER_SEARCH, due.at(-1));
-      // Each alert is dated as it is written, or a phone that polls meanwhile would look past it.
-      await Promise.all(
-        batchesOf(due).map(({ orgId, ids }) =>
-          limit(() => settleBatch(context, orgId, ids, context.clock())),
-        ),
-      );
+      await Promise.all(batchesOf(due).map(batch => limit(() => settleBatch(context, batch))));
     } while (due.length === SESSIONS_PER_SEARCH && !context.signal.aborted);
   },
 };

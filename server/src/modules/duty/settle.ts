@@ -17,19 +17,24 @@ import {
 import type { SessionRow } from './queries/sessionRow';
 import { readSession } from './queries/sessions';
 import { type Runner, within } from './queries/statements';
-import { type Scope, closeSessions, findDue } from './queries/stops';
+import { type OpenSession, type Scope, closeSessions, findDue } from './queries/stops';
 
 // Pings are judged in the transaction that stores them, so none ever waits to be judged, and what
 // falls due later can only be the hour limit. That is why the job's timing changes no end time.
 
-/** Closes whatever is overdue within the scope, and says how many sessions were due. */
-export async function settleDue(run: Runner, scope: Scope, now: number): Promise<number> {
-  const due = await findDue(run, scope, now);
-  const stops = due.flatMap(session => {
+/** Puts each session to the rule, and closes those that it stops. */
+export function applyStops(run: Runner, sessions: OpenSession[], now: number): Promise<void> {
+  const stops = sessions.flatMap(session => {
     const evidence = decideStop(session, [], now);
     return evidence ? [{ session, evidence }] : [];
   });
-  await closeSessions(run, stops, now);
+  return closeSessions(run, stops, now);
+}
+
+/** Closes whatever is overdue within the scope, and says how many sessions were due. */
+export async function settleDue(run: Runner, scope: Scope, now: number): Promise<number> {
+  const due = await findDue(run, scope, now);
+  await applyStops(run, due, now);
   return due.length;
 }
 
@@ -38,7 +43,7 @@ export async function settled(tx: Tx, row: SessionRow, now: number): Promise<Ses
   if (row.endAt !== null || !decideStop(row, [], now)) {
     return row;
   }
-  await settleDue(within(tx), { ids: [row.id] }, now);
+  await settleDue(within(tx), { id: row.id }, now);
   return readSession(tx, row.id);
 }
 

@@ -41,7 +41,7 @@ export async function viewSession(
   id: string,
   now: number,
 ): Promise<DutySession> {
-  await settleDue(within(tx), { ids: [id] }, now);
+  await settleDue(within(tx), { id }, now);
   return toSession(visibleTo(actor, await readSession(tx, id)));
 }
 

@@ -87,8 +87,8 @@ export function BoardCard({ entry, onPress }: Props): ReactElement {
     <Panel onPress={onPress} style={styles.card}>
       <Avatar name={name} size={40} />
       <Column gap="xs" grow>
-        <Row spread wrap gap="xs">
-          <AppText variant="strong" style={styles.name}>
+        <Row style={styles.top}>
+          <AppText variant="strong" style={styles.words}>
             {name}
           </AppText>
           {open && (
@@ -108,7 +108,7 @@ export function BoardCard({ entry, onPress }: Props): ReactElement {
             >
               {`Last seen ${when(lastPosition.at)} · ${clock.ago(lastPosition.at).toLowerCase()}`}
             </Line>
-            <Line icon="map-marker-outline">{whereabouts(entry)}</Line>
+            <Line icon="map-marker-outline">{`${silent ? 'Then: ' : ''}${whereabouts(entry)}`}</Line>
           </>
         )}
         {visit && (
@@ -139,7 +139,6 @@ export function BoardCard({ entry, onPress }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', padding: space.md },
   top: { alignItems: 'flex-start' },
-  name: { flexShrink: 1 },
   words: { flex: 1 },
   chips: { marginTop: space.xs },
 });

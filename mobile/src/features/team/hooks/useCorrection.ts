@@ -1,6 +1,7 @@
 import {
   type CorrectionInput,
   type DutySession,
+  type SessionTimes,
   correctedTimes,
   correctionReasonSchema,
   toInstant,
@@ -12,7 +13,13 @@ import { z } from 'zod';
 import { type Failure, toFailure } from '../../../services/api';
 import { teamApi } from '../../../services/api/endpoints/team.api';
 import { newId } from '../../../services/device/ids';
-import { useAppNavigation, useFeedback, useLeaveGuard, useZodForm } from '../../../shared';
+import {
+  useAppNavigation,
+  useFeedback,
+  useLeaveGuard,
+  useOrgTime,
+  useZodForm,
+} from '../../../shared';
 import { useAttempt } from '../../../shared/work';
 
 const NEEDED = 'Give a date and a time';
@@ -80,6 +87,7 @@ export function useCorrection(session: DutySession): CorrectionForm {
   const [correct] = teamApi.useCorrectSessionMutation();
   const { busy, failure, run } = useAttempt();
   const { goBack } = useAppNavigation();
+  const { dayAndTime } = useOrgTime();
   const { toast } = useFeedback();
   const clientIds = useRef<Record<string, string>>({});
 
@@ -95,9 +103,13 @@ export function useCorrection(session: DutySession): CorrectionForm {
     try {
       await correct({ ...input, clientId, sessionId: session.id }).unwrap();
     } catch (error) {
-      const { field, message } = toFailure(error);
+      const { field, message, details } = toFailure(error);
       if (field === 'startAt' || (field === 'endAt' && input.endAt !== 'now')) {
-        return form.setError(field, { message });
+        const other = details.other as SessionTimes | undefined;
+        const span =
+          other &&
+          `${dayAndTime(other.startAt)} to ${other.endAt ? dayAndTime(other.endAt) : 'now'}`;
+        return form.setError(field, { message: span ? `${message}: ${span}` : message });
       }
       throw error;
     }

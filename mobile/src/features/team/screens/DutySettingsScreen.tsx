@@ -51,7 +51,7 @@ export function DutySettingsScreen(): ReactElement {
             control={control}
             name="geofence.on"
             label="Stop duty outside a work area"
-            hint={`After more than ${OUTSIDE_LIMIT_MS / MINUTE_MS} minutes outside. A weak fix or a silent phone stops nobody.`}
+            hint={`After more than ${OUTSIDE_LIMIT_MS / MINUTE_MS} minutes outside. A doubtful position or a silent phone stops nobody.`}
           />
           {fenceOn && <FenceEditor settings={settings} />}
         </Panel>

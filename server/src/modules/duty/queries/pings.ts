@@ -22,9 +22,11 @@ import { distanceSql, within } from './statements';
 /** The session after an upload. `storedIds` is null when every ping was new. */
 export type UploadRow = SessionRow & { storedIds: string | null };
 
+// `is true` leaves the primary key as the only index that the planner can choose.
 const store = (condition: string, clearAt: string): string => `
   with target as (
-    select id from duty_sessions where id = $1 and user_id = $2 and ${condition} for no key update
+    select id from duty_sessions where id = $1 and (user_id = $2 and ${condition}) is true
+    for no key update
   ), stored as (
     insert into pings (session_id, received_at, id, at, lat, lng, accuracy_m, mocked)
     select target.id, $3, p.id, to_timestamp(p.ms / 1000), p.lat, p.lng, p.accuracy_m, p.mocked
@@ -56,7 +58,7 @@ const FENCE_TO_FIRST_PING = distanceSql(
 // first one, so by the triangle inequality, with a metre to spare, none of them is outside.
 const storePlain = prepared<UploadRow>(
   store(
-    `end_reason is null and settle_at > greatest($3::timestamptz, to_timestamp($11::float8 / 1000))
+    `settle_at > greatest($3::timestamptz, to_timestamp($11::float8 / 1000))
       and start_at <= to_timestamp($10::float8 / 1000)
       and ping_count + cardinality($4::uuid[]) <= ${MAX_PINGS_PER_SESSION}
       and (geofence is null or (

@@ -12,21 +12,22 @@ export interface Stop {
   evidence: StopEvidence;
 }
 
+// `is true` keeps the planner off the settle_at index, which spans every organisation.
 const DUE = `
   select id, start_at as "startAt", auto_stop_hours as "autoStopHours", geofence,
     (select time_zone from organisations) as "timeZone"
-  from duty_sessions where settle_at < $1::timestamptz + interval '1 ms'`;
+  from duty_sessions where (settle_at <= $1) is true`;
 
-const dueAmong = prepared<OpenSession>(`${DUE} and id = any($2)`);
+const dueById = prepared<OpenSession>(`${DUE} and id = $2`);
 const dueOfPerson = prepared<OpenSession>(`${DUE} and end_at is null and user_id = $2`);
 const dueOfAll = prepared<OpenSession>(`${DUE} and end_at is null limit $2`);
 
 /** Which of an organisation's sessions to look at. */
-export type Scope = { ids: string[] } | { userId: string } | { upTo: number };
+export type Scope = { id: string } | { userId: string } | { upTo: number };
 
 export function findDue(run: Runner, scope: Scope, now: number): Promise<OpenSession[]> {
-  if ('ids' in scope) {
-    return run(dueAmong(toInstant(now), scope.ids));
+  if ('id' in scope) {
+    return run(dueById(toInstant(now), scope.id));
   }
   return run(
     'userId' in scope
