@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { type Json, startServer } from '../support';
 import { FENCE, HOUR, MINUTE, dutyOf, monday, onDuty, ping, pings, plus } from './support';
 
@@ -151,4 +151,13 @@ test("old pings are deleted by each organisation's own setting; the evidence sta
   server.clock.advance(83 * 24 * HOUR);
   await server.jobs.run('pingRetention');
   expect(await server.sql(usual.organisation.id, sql`select id from pings`)).toEqual([]);
+});
+
+test.each([null, FENCE])('the usual upload takes one transaction (fence: %j)', async geofence => {
+  const { duty, id } = await onDuty(server, { geofence });
+  server.clock.set(monday('09:00'));
+  const connect = vi.spyOn(server.keeper.engine, 'connect');
+  const { session } = await duty.upload(id, pings('08:05', '09:00', 150));
+  expect([connect.mock.calls.length, session.lastPingAt]).toEqual([1, monday('09:00')]);
+  connect.mockRestore();
 });

@@ -37,8 +37,12 @@ export const teamDutyRoutes: Route[] = [
     query: boardQuerySchema,
     returns: boardSchema,
     async handle({ gate, query, now }) {
+      const { board, overdue } = await gate.transaction(tx => readBoard(tx, query, now));
+      if (!overdue) {
+        return board;
+      }
       await settleOrganisation(gate, now);
-      return gate.transaction(tx => readBoard(tx, query, now));
+      return (await gate.transaction(tx => readBoard(tx, query, now))).board;
     },
   }),
   route({

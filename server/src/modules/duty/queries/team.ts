@@ -46,13 +46,19 @@ const latest = prepared<SessionRow & Pick<BoardEntry, 'lastPosition' | 'visit'>>
     select * from duty_sessions s where user_id = person.id order by ${NEWEST_FIRST} limit 1
   ) s`);
 
-const counts = prepared<Board['counts']>(`
+const counts = prepared<Board['counts'] & { overdue: boolean }>(`
   select count(*) as "onDuty",
     (select count(*) from users where active) - count(*) as "offDuty",
-    count(*) filter (where coalesce(last_ping_at, start_at) < $1) as silent
+    count(*) filter (where coalesce(last_ping_at, start_at) < $1) as silent,
+    bool_or(settle_at <= $2) is true as overdue
   from duty_sessions where end_at is null`);
 
-export async function readBoard(tx: Tx, query: BoardQuery, now: number): Promise<Board> {
+/** `overdue` says that some session shown as open has yet to be settled. */
+export async function readBoard(
+  tx: Tx,
+  query: BoardQuery,
+  now: number,
+): Promise<{ board: Board; overdue: boolean }> {
   const run = within(tx);
   const { limit, search = '', show } = query;
   const [name, id] = readCursor(query.cursor, CURSOR) ?? ['', NIL];
@@ -60,7 +66,10 @@ export async function readBoard(tx: Tx, query: BoardQuery, now: number): Promise
   const { items, nextCursor } = toPage(rows, limit, row => [row.name, row.userId]);
   const sessions = await run(latest(items.map(person => person.userId)));
   const byUser = new Map(sessions.map(row => [row.userId, row]));
-  return {
+  const { overdue, ...totals } = (
+    await run(counts(toInstant(now - SILENCE_MS), toInstant(now)))
+  )[0]!;
+  const board = {
     items: items.map(person => {
       const row = byUser.get(person.userId);
       return {
@@ -71,8 +80,9 @@ export async function readBoard(tx: Tx, query: BoardQuery, now: number): Promise
       };
     }),
     nextCursor,
-    counts: (await run(counts(toInstant(now - SILENCE_MS))))[0]!,
+    counts: totals,
   };
+  return { board, overdue };
 }
 
 export interface StaffHours {
