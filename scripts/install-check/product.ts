@@ -12,7 +12,7 @@ export async function checkBrowserApp(url: string): Promise<void> {
   const page = await fetch(url);
   assert.equal(page.url, `${url}/app/`);
   assert.match(page.headers.get('content-security-policy') ?? '', /default-src 'none'/);
-  const scripts = [...(await page.text()).matchAll(/<script defer src="([^"]+)"/g)];
+  const scripts = [...(await page.text()).matchAll(/<script[^>]* src="?([^" >]+)/g)];
   assert.ok(scripts.length > 0, 'The page names no script');
   for (const [, script] of scripts) {
     const reply = await fetch(url + script);

@@ -3,6 +3,13 @@ import { pino } from 'pino';
 import type { Engine } from '../db/engines/engine';
 import { type Server, createServer } from '../server';
 import { type Settings, ensureOperatorToken } from '../settings';
+import { logOutput } from './logOutput';
+
+/** Longer than requests in flight are given, for a database that has stopped answering. */
+const STOP_LIMIT_MS = 30_000;
+
+/** For the last log lines, which a reader that has stalled would never take. */
+const LAST_LINES_MS = 1000;
 
 /** Only the engine in use is loaded. */
 async function openEngine(settings: Settings): Promise<Engine> {
@@ -22,7 +29,7 @@ export async function openServer(settings: Settings, sampleData: boolean): Promi
       sampleData,
       operatorToken: ensureOperatorToken(settings),
       appDir: settings.APP_DIR ?? fileURLToPath(new URL('../app', import.meta.url)),
-      log: pino({ level: settings.LOG_LEVEL }, pino.destination({ sync: false })),
+      log: pino({ level: settings.LOG_LEVEL }, logOutput(process.stdout)),
       limits: {
         organisationRequestsPerMinute: settings.ORGANISATION_REQUESTS_PER_MINUTE,
         accountRequestsPerMinute: settings.ACCOUNT_REQUESTS_PER_MINUTE,
@@ -34,7 +41,14 @@ export async function openServer(settings: Settings, sampleData: boolean): Promi
   }
 }
 
-/** Listens and runs the jobs until SIGINT or SIGTERM. Returns the address. */
+async function stop(server: Server, exitCode: number): Promise<void> {
+  setTimeout(() => process.exit(1), STOP_LIMIT_MS).unref();
+  await server.close();
+  process.exitCode = exitCode;
+  setTimeout(() => process.exit(), LAST_LINES_MS).unref();
+}
+
+/** Listens and runs the jobs until a signal comes or the engine halts. Returns the address. */
 export async function listen(server: Server, settings: Settings): Promise<string> {
   const address = await server.app
     .listen({ port: settings.PORT, host: settings.HOST })
@@ -45,10 +59,14 @@ export async function listen(server: Server, settings: Settings): Promise<string
         : error;
     });
   server.jobs.start();
-  let closing: Promise<void> | undefined;
+  let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (closing ??= server.close()));
+    process.on(signal, () => (stopping ??= stop(server, 0)));
   }
+  server.keeper.engine.halted?.then(error => {
+    console.error(`${error.message}\nMend the cause and start the server again.`);
+    stopping ??= stop(server, 1);
+  });
   return address;
 }
 

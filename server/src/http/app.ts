@@ -6,7 +6,8 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { MAX_JSON_BYTES } from '../limits';
 import { serveBrowserApp } from './browserApp';
-import { answerError } from './errors';
+import { drainOnClose } from './draining';
+import { answerBrokenHttp, answerError } from './errors';
 import { type Mounting, mountRoutes } from './mount';
 import type { Route } from './route';
 
@@ -29,7 +30,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     // Its own 503 is not in our error format; requests that reach a closing server are served.
     return503OnClosing: false,
     frameworkErrors: answerError,
+    clientErrorHandler: answerBrokenHttp,
   });
+  drainOnClose(app);
   app.decorateRequest('arrivedAt', 0).decorateRequest('pass', null);
   app.setValidatorCompiler<z.ZodType>(({ schema }) => data => {
     const result = schema.safeParse(data);

@@ -1,11 +1,15 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { Refusal, refuse } from '@workforce/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
-import { errorCode } from '../db/engines/engine';
-import { DatabaseUnreachable } from '../db/engines/postgresql';
+import { DatabaseUnreachable, errorCode } from '../db/engines/engine';
 
 /** SQLSTATE classes that pass: lost connection, deadlock, full disk, shutdown, timeout, I/O. */
 const PASSING = /^(08|25006|40|53|55P03|57|58)/;
+
+/** The system is out of disk space or of file handles. */
+const EXHAUSTED = /^(ENOSPC|EDQUOT|EFBIG|EMFILE|ENFILE)$/;
 
 /** SQLSTATE class of a value that the database cannot hold. */
 const BAD_VALUE = /^22/;
@@ -25,10 +29,11 @@ function toRefusal(error: FastifyError): Refusal {
   if (error instanceof ZodError) {
     return fromZod(error);
   }
-  if (error instanceof DatabaseUnreachable || PASSING.test(errorCode(error))) {
+  const code = errorCode(error);
+  if (error instanceof DatabaseUnreachable || PASSING.test(code) || EXHAUSTED.test(code)) {
     return refuse.unavailable();
   }
-  if (BAD_VALUE.test(errorCode(error))) {
+  if (BAD_VALUE.test(code)) {
     return refuse.malformed('A value cannot be stored as it is');
   }
   if (error.statusCode === 413) {
@@ -59,4 +64,23 @@ export function answerError(
   }
   reply.removeHeader('content-disposition');
   reply.code(refusal.status).type('application/json; charset=utf-8').send(refusal.toBody());
+}
+
+const BROKEN_HTTP: Record<string, Refusal> = {
+  HPE_HEADER_OVERFLOW: new Refusal(431, 'too_large', 'The address and headers are too large'),
+  ERR_HTTP_REQUEST_TIMEOUT: new Refusal(408, 'too_slow', 'The request took too long to arrive'),
+};
+
+/** Answers what Node's parser gave up on, for which there is no request or reply object. */
+export function answerBrokenHttp(error: Error, socket: Socket): void {
+  const refusal =
+    BROKEN_HTTP[errorCode(error)] ?? refuse.malformed('The request is not valid HTTP');
+  const body = JSON.stringify(refusal.toBody());
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}\r\nconnection: close\r\n` +
+        `content-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
 }

@@ -2,6 +2,7 @@ import multipart from '@fastify/multipart';
 import { errorBodySchema } from '@workforce/domain';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import type { Admission } from './admission';
+import { acceptJson } from './json';
 import { type Method, type Pass, type Platform, RawJson, type Route } from './route';
 
 declare module 'fastify' {
@@ -73,14 +74,7 @@ export function mountRoutes(app: FastifyInstance, routes: Route[], mounting: Mou
       .forEach(route => mountOne(scope, route, mounting));
 
   app.register(async scope => {
-    const parseJson = scope.getDefaultJsonParser('error', 'error');
-    // Many clients name JSON on every POST, also one with nothing to send.
-    scope.addContentTypeParser<string>(
-      'application/json',
-      { parseAs: 'string' },
-      (request, text, done) =>
-        text === '' ? done(null, undefined) : parseJson(request, text, done),
-    );
+    acceptJson(scope);
     mount(scope, undefined);
   });
   app.register(async scope => {

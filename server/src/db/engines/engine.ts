@@ -26,8 +26,13 @@ export interface Engine {
   connect(): Promise<Connection>;
   /** The upkeep that a PostgreSQL server would do by itself. */
   tidy?(connection: Connection): Promise<void>;
+  /** Resolves if the engine has stopped for good, so that only a new process can serve again. */
+  halted?: Promise<Error>;
   close(): Promise<void>;
 }
+
+/** The database could not be reached, or went away during a call. */
+export class DatabaseUnreachable extends Error {}
 
 /** By type id, so that both engines give the same values: those that the API sends. */
 export const VALUE_PARSERS: Record<number, (text: string) => unknown> = {

@@ -1,8 +1,11 @@
 import pg from 'pg';
-import { type Connection, type Engine, type Rows, VALUE_PARSERS } from './engine';
-
-/** The database could not be reached, or went away during a call. */
-export class DatabaseUnreachable extends Error {}
+import {
+  type Connection,
+  DatabaseUnreachable,
+  type Engine,
+  type Rows,
+  VALUE_PARSERS,
+} from './engine';
 
 const unreachable = (cause: unknown): DatabaseUnreachable =>
   new DatabaseUnreachable(`PostgreSQL cannot be reached: ${(cause as Error).message}`, { cause });
@@ -43,6 +46,7 @@ export function openPostgresql(connectionString: string, size: number): Engine {
     pipeline: true,
     types,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 60_000,
     application_name: 'isp-workforce',
