@@ -157,7 +157,7 @@ describe.each(['phone', 'desk'] as const)('the back office on a %s', size => {
     await look(device, 'import-questions');
     await device.page.getByRole('radio', { name: 'On deposit' }).click();
     await device.seeNo('Say what the balance means');
-    await device.tap('Line: Not imported');
+    await device.tap(/^Line/);
     await device.tap('Account number');
     await device.see('The row has no name');
     await device.text('BDT 300.00 in credit').scrollIntoViewIfNeeded();

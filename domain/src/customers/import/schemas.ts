@@ -24,6 +24,7 @@ export type BalanceMeaning = (typeof BALANCE_MEANINGS)[number];
 
 const oneOf = (values: readonly string[]): string => `Must be one of ${values.join(', ')}`;
 
+/** Strict, so that a misspelt `dryRun` is refused and not taken for a real import. */
 export const importQuerySchema = z.strictObject({
   dryRun: flagSchema.default(false),
   /** What each column holds, from left to right, in place of what its heading suggests. */
@@ -38,6 +39,8 @@ export const importQuerySchema = z.strictObject({
   sheet: z.string().max(100).optional(),
   /** Chosen by the caller, to recognise this run in `GET /customers/import`. */
   runId: idSchema.optional(),
+  /** Without effect, as on every call: the token names the organisation. */
+  orgId: z.unknown().optional(),
 });
 export type ImportQuery = z.infer<typeof importQuerySchema>;
 

@@ -27,7 +27,6 @@ export function ImportColumns({ columns, disabled, onChange }: Props): ReactElem
             key={place}
             title={nameOf(place)}
             meta={secret ? 'Passwords are never stored' : example}
-            accessibilityLabel={`${nameOf(place)}: ${COLUMN_ROLE_LABELS[role]}`}
             trailing={
               <StatusChip
                 label={role === 'coordinates' ? 'Location' : COLUMN_ROLE_LABELS[role]}
