@@ -69,7 +69,8 @@ async function* rowsOf(
 
 /** Text is the same in every encoding up to its first byte outside ASCII, so the sample starts near it. */
 function sampleOf(bytes: Buffer): Buffer {
-  const start = Math.max(0, bytes.findIndex(byte => byte > 0x7f) - 1024) & ~3;
+  const firstOutside = bytes.findIndex(byte => byte > 0x7f);
+  const start = Math.max(0, Math.floor(firstOutside / 1024) - 1) * 1024;
   return bytes.subarray(start, start + 2 * CHUNK_BYTES);
 }
 
