@@ -1,3 +1,4 @@
+import { batched } from './batched';
 import type { Gate, Gatekeeper, TokenHolder } from './gate';
 import { CROSSING_ROLE } from './migrations/walls';
 import { type Query, prepared } from './prepared';
@@ -38,8 +39,9 @@ const candidates = prepared<SignInCandidate>(`
   from users u join organisations o using (org_id)
   where u.email = $1 or u.phone_tail = right($2, 6) order by o.name`);
 
-const holder = prepared<TokenHolder>(`
-  select org_id as "orgId", user_id as "userId", hash as "tokenHash" from tokens where hash = $1`);
+const holders = prepared<TokenHolder>(`
+  select org_id as "orgId", user_id as "userId", hash as "tokenHash"
+  from tokens where hash = any($1)`);
 
 // Materialized, or with stale statistics the sort could walk the whole primary key.
 const due = prepared<DueSession>(`
@@ -73,9 +75,10 @@ export class Crossings {
   }
 
   /** Whose token this is. The gate still checks that it is valid. */
-  async tokenHolder(tokenHash: string): Promise<TokenHolder | undefined> {
-    return (await this.read('tokens', holder(tokenHash)))[0];
-  }
+  readonly tokenHolder = batched(async (hashes: string[]) => {
+    const found = await this.read('tokens', holders(hashes));
+    return new Map(found.map(holder => [holder.tokenHash, holder]));
+  });
 
   /** The stop job: a slice of the sessions that are due, by organisation, following `after`. */
   dueSessions(

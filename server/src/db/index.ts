@@ -3,6 +3,7 @@ export { nextNumber } from './counters';
 export type { Crossings, DueSession, OrganisationEntry, SignInCandidate } from './crossings';
 export { brokenConstraint, errorCode } from './engines/engine';
 export type { Gate } from './gate';
+export { type JsonSql, jsonObject, jsonText, jsonValue, jsonWord } from './jsonSql';
 export { MIGRATIONS } from './migrations';
 export { readCursor, toPage, writeCursor } from './paging';
 export { type Query, prepared } from './prepared';

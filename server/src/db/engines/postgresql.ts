@@ -1,37 +1,16 @@
 import pg from 'pg';
-import {
-  type Connection,
-  DatabaseUnreachable,
-  type Engine,
-  type Rows,
-  VALUE_PARSERS,
-} from './engine';
+import { type Connection, DatabaseUnreachable, type Engine } from './engine';
+import { runPipeline } from './pipeline';
 
 const unreachable = (cause: unknown): DatabaseUnreachable =>
   new DatabaseUnreachable(`PostgreSQL cannot be reached: ${(cause as Error).message}`, { cause });
 
-const types = new pg.TypeOverrides();
-for (const [typeId, parse] of Object.entries(VALUE_PARSERS)) {
-  types.setTypeParser(Number(typeId), parse);
-}
+const explain = (cause: unknown): unknown =>
+  cause instanceof pg.DatabaseError ? cause : unreachable(cause);
 
 function wrap(client: pg.PoolClient): Connection {
-  const { stream } = (client as unknown as pg.Client).connection;
   return {
-    async run(statements): Promise<Rows[]> {
-      // Corked, the whole pipeline leaves in one write.
-      stream.cork();
-      const replies = statements.map(({ text, values, name }) =>
-        client.query({ text, name, values: values as unknown[] }),
-      );
-      stream.uncork();
-      return (await Promise.allSettled(replies)).map(reply => {
-        if (reply.status === 'rejected') {
-          throw reply.reason instanceof pg.DatabaseError ? reply.reason : unreachable(reply.reason);
-        }
-        return { rows: reply.value.rows, rowCount: reply.value.rowCount ?? 0 };
-      });
-    },
+    run: statements => runPipeline(client, statements, explain),
     async script(text): Promise<void> {
       await client.query(text);
     },
@@ -43,8 +22,6 @@ export function openPostgresql(connectionString: string, size: number): Engine {
   const pool = new pg.Pool({
     connectionString,
     max: size,
-    pipeline: true,
-    types,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 5000,

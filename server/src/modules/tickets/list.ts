@@ -3,17 +3,50 @@ import {
   type Actor,
   PRIORITIES,
   TICKET_STATUSES,
+  type Ticket,
   type TicketQuery,
   type TicketStatus,
   isManager,
   wholeNumber,
 } from '@workforce/domain';
 import { z } from 'zod';
-import { type Gate, type Query, prepared, readCursor, writeCursor } from '../../db';
+import {
+  type Gate,
+  type JsonSql,
+  type Query,
+  jsonObject,
+  jsonText,
+  jsonValue,
+  jsonWord,
+  prepared,
+  readCursor,
+  writeCursor,
+} from '../../db';
 import { RawJson } from '../../http';
 
 const MAX_NUMBER = 2 ** 31 - 1;
 const CURSOR = z.tuple([wholeNumber(1, MAX_NUMBER)]);
+
+const TICKET_JSON = jsonText(
+  jsonObject({
+    id: jsonWord('id'),
+    orgId: jsonWord('org_id'),
+    number: ['number'],
+    customerId: jsonWord('customer_id'),
+    customer: jsonObject({
+      id: jsonWord('customer_id'),
+      name: jsonValue('(select name from customers where id = page.customer_id)'),
+    }),
+    subject: jsonValue('subject'),
+    description: jsonValue('description'),
+    priority: jsonWord('priority'),
+    status: jsonWord('status'),
+    assigneeId: jsonValue('assignee_id'),
+    teamId: jsonWord('team_id'),
+    createdAt: jsonWord('iso(created_at)'),
+    updatedAt: jsonWord('iso(updated_at)'),
+  } satisfies Record<keyof Ticket, JsonSql>),
+);
 
 interface PageRow {
   items: string | null;
@@ -67,16 +100,9 @@ function pageSql(conditions: string[], runs: string[], teams: string | undefined
     ? `select found.* from unnest(${teams}::uuid[]) team, lateral (${merged}) found ${newest}`
     : merged;
   return `
-    select array_to_string((array_agg(row_to_json(item)::text))[1:$1::int], ',') as items,
-      case when count(*) > $1::int then (array_agg(number))[$1::int] end as last
-    from (
-      select id, org_id as "orgId", number, customer_id as "customerId",
-        (select row_to_json(customer) from
-          (select id, name from customers where id = page.customer_id) customer) as customer,
-        subject, description, priority, status, assignee_id as "assigneeId", team_id as "teamId",
-        iso(created_at) as "createdAt", iso(updated_at) as "updatedAt"
-      from (${page}) page
-    ) item`;
+    select string_agg(${TICKET_JSON}, ',') filter (where place <= $1::int) as items,
+      case when count(*) > $1::int then min(number) filter (where place <= $1::int) end as last
+    from (select *, row_number() over () as place from (${page}) found) page`;
 }
 
 /** Newest first. One round trip, but for the team's list, which first asks who the caller is. */
