@@ -131,7 +131,8 @@ export const CASES: Record<string, Case> = {
   }),
   'GET /collections/:id': (w, me) => at(make.collection(w, me)),
 
-  'GET /notifications': async (w, me) => (await make.alert(w, me), {}),
+  // One page, since alerts of the same instant fall on either side of a page's end at random.
+  'GET /notifications': async (w, me) => (await make.alert(w, me), { query: { limit: '200' } }),
   'POST /notifications/:id/read': (w, me) => at(make.alert(w, me)),
   'POST /notifications/read': async (w, me) => (await make.alert(w, me), {}),
 };

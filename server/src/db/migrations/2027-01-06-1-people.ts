@@ -124,6 +124,9 @@ begin
   ignored := set_config('role', '${TENANT_ROLE}', true);
   ignored := set_config('workforce.org_id', org::text, true);
   ignored := set_config('statement_timeout', '30s', true);
+  -- Plans are made for an average organisation, whose rows it is cheap to gather and sort. In a
+  -- large one that reads them all, where a walk along the index would stop after one page.
+  ignored := set_config('enable_bitmapscan', 'off', true);
   if token_hash is not null then
     perform from tokens where hash = token_hash and expires_at > moment;
     if not found then

@@ -43,7 +43,7 @@ ${tenantTable(
 -- An upload changes no indexed column, so with room on the page it writes to no index here.
 alter table duty_sessions set (fillfactor = 80);
 create unique index duty_sessions_one_open on duty_sessions (org_id, user_id) where end_at is null;
-create index on duty_sessions (org_id, user_id, start_at);
+create index on duty_sessions (org_id, user_id, start_at, end_at, id);
 create index on duty_sessions (settle_at) where settle_at is not null;
 create index on duty_sessions (org_id, end_at) where end_at is not null and not trail_deleted;
 ${crossingColumns('duty_sessions', 'org_id, id, settle_at, start_at, auto_stop_hours')}

@@ -115,10 +115,13 @@ export function pingsAfter(tx: Tx, sessionId: string, after: string | null): Pro
 
 /** The times at which a person was travelling to or working at a visit, from `since` on. */
 export async function visitSpansOf(tx: Tx, userId: string, since: string): Promise<VisitSpan[]> {
-  const { rows } = await sql<VisitSpan>`
+  const started = sql`
     select travel_started_at, finished_at from visits
-    where technician_id = ${userId} and travel_started_at is not null
-      and (finished_at is null or finished_at >= ${since})`.execute(tx);
+    where technician_id = ${userId} and travel_started_at is not null`;
+  const { rows } = await sql<VisitSpan>`
+    ${started} and finished_at is null union all ${started} and finished_at >= ${since}`.execute(
+    tx,
+  );
   return rows;
 }
 
