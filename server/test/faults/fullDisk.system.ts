@@ -57,7 +57,9 @@ test('a full disk under the log and the temporary folder stops only what needs i
     env,
     stdio: ['ignore', log, log],
   });
-  onTestFinished(() => void child.kill('SIGKILL'));
+  onTestFinished(() => {
+    child.kill('SIGKILL');
+  });
   const logged = (pattern: RegExp) => pattern.exec(fs.readFileSync(logFile, 'utf8'));
   await until(() => logged(/serving at (\S+)\n/));
   const url = logged(/serving at (\S+)\n/)![1]!;
