@@ -7,7 +7,9 @@ import { type Isp, type Json, type Person, clientOf, startServer } from '../supp
 
 const server = await startServer();
 afterAll(server.close);
-afterEach(() => void server.clock.release());
+afterEach(() => {
+  server.clock.release();
+});
 
 let isp: Isp;
 beforeEach(async () => {

@@ -4,7 +4,9 @@ import { type Isp, type Json, type Person, startServer } from '../support';
 
 const server = await startServer();
 afterAll(server.close);
-afterEach(() => void server.clock.release());
+afterEach(() => {
+  server.clock.release();
+});
 
 let isp: Isp;
 beforeEach(async () => {

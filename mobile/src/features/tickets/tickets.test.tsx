@@ -31,7 +31,7 @@ test('a list of 5,000 tickets mounts only what is in view', async () => {
   app.server.on('GET /tickets', ({ query }) => page(query.scope === 'team' ? many : []));
   await app.start('Tickets');
   await screen.findByText('No tickets');
-  await act(async () => void fireEvent.press(screen.getByRole('tab', { name: 'Team' })));
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Team' })));
   expect((await screen.findAllByText('Fault')).length).toBeLessThan(30);
 });
 

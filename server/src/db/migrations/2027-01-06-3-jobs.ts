@@ -34,6 +34,7 @@ create index on tickets (org_id, team_id, status, priority, number);
 create index on tickets (org_id, raised_by, number);
 create index on tickets (org_id, raised_by, status, priority, number);
 create index on tickets (org_id, customer_id, number);
+create index on tickets (org_id, assignee_id) where status in ('open', 'in_progress', 'on_hold');
 
 ${tenantTable(
   'ticket_events',

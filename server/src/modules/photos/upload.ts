@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { MAX_PHOTO_BYTES, refusePhoto } from '@workforce/domain';
 import type { FastifyRequest } from 'fastify';
 
@@ -18,7 +19,9 @@ export async function readUpload(request: FastifyRequest): Promise<Buffer> {
   if (part?.fieldname !== 'file') {
     missing();
   }
-  const bytes = await part.toBuffer().catch(missing);
+  // An upload that names no length is refused as it passes the limit, not when it ends.
+  const cut = once(part.file, 'limit').then(() => Buffer.alloc(0));
+  const bytes = await Promise.race([part.toBuffer(), cut]).catch(missing);
   // Asked at the end: the library's own check misses a cut that falls between two chunks.
   if (part.file.truncated) {
     throw refusePhoto.tooLarge();

@@ -68,7 +68,8 @@ export async function countOpenTickets(tx: Tx, userId: string): Promise<number> 
     .selectFrom('tickets')
     .select(row => row.fn.countAll<number>().as('open'))
     .where('assigneeId', '=', userId)
-    .where('status', 'in', ACTIVE_TICKET_STATUSES)
+    // Spelt out, as in the partial index, so that the planner sees that it applies.
+    .where(sql<boolean>`status in (${sql.join(ACTIVE_TICKET_STATUSES.map(sql.lit))})`)
     .executeTakeFirstOrThrow();
   return open;
 }
