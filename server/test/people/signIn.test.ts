@@ -150,3 +150,28 @@ test("changing one's password needs the current one and signs out the other devi
   expect((await login(phone.email)).status).toBe(401);
   expect((await login(phone.email, newPassword)).status).toBe(200);
 });
+
+test('right passwords sent at once are all let in, and use up no later attempt', async () => {
+  const { email } = await isp.addStaff('field');
+  const burst = await Promise.all(Array.from({ length: 22 }, () => login(email)));
+  expect(burst.map(({ status }) => status)).toEqual(Array(22).fill(200));
+  expect((await login(email)).status).toBe(200);
+});
+
+test('wrong passwords sent at once get no more than ten answers', async () => {
+  const { email } = await isp.addStaff('field');
+  const burst = await Promise.all(Array.from({ length: 14 }, () => login(email, 'wrong password')));
+  expect(burst.filter(({ status }) => status === 401)).toHaveLength(10);
+  expect((await login(email)).status).toBe(429);
+});
+
+test("an account under a neighbour's number gives no endless tries at their password", async () => {
+  const phone = '01755500009';
+  await isp.addStaff('contractor', { phone });
+  const own = await rival.addStaff('contractor', { phone, password: 'my own password' });
+  for (let attempt = 0; attempt < 50; attempt += 1) {
+    expect((await login(phone, 'my own password')).status).toBe(200);
+  }
+  await rival.owner.ok.patch(`/users/${own.id}`, { password: PASSWORD });
+  expect((await login(phone)).body).toMatchObject({ user: { id: own.id } });
+});

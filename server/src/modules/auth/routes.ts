@@ -7,16 +7,14 @@ import {
   signedInSchema,
 } from '@workforce/domain';
 import { z } from 'zod';
-import { Budget, type Route, platformRoute, route, stagedRoute } from '../../http';
+import { type Route, platformRoute, route, stagedRoute } from '../../http';
 import { hashPassword, passwordMatches } from '../staff';
+import { Guesses } from './guesses';
 import { issueToken, readAccount, readPasswordHash, replacePassword, revokeToken } from './queries';
 import { findAccount } from './signIn';
 
-const WRONG_PASSWORDS = 10;
-const WRONG_PASSWORD_PERIOD_S = 15 * 60;
-
 export function authRoutes(): Route[] {
-  const guesses = new Budget(WRONG_PASSWORDS, WRONG_PASSWORD_PERIOD_S);
+  const guesses = new Guesses();
   return [
     platformRoute({
       call: 'POST /auth/login',
@@ -54,11 +52,12 @@ export function authRoutes(): Route[] {
       returns: z.object({}),
       async handle({ gate, caller, body }) {
         const oldHash = await gate.transaction(tx => readPasswordHash(tx, caller.id));
-        await guesses.spend(caller.id);
-        if (!(await passwordMatches(caller.orgId, body.currentPassword, oldHash))) {
+        const right = await guesses.attempt(caller.id, () =>
+          passwordMatches(caller.orgId, body.currentPassword, oldHash),
+        );
+        if (!right) {
           throw refusePeople.wrongPassword();
         }
-        await guesses.refund(caller.id);
         const newHash = await hashPassword(caller.orgId, body.newPassword);
         await gate.transaction(tx => replacePassword(tx, caller, oldHash, newHash));
         return {};

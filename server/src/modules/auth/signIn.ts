@@ -6,8 +6,8 @@ import {
   refusePeople,
 } from '@workforce/domain';
 import type { Crossings, SignInCandidate } from '../../db';
-import type { Budget } from '../../http';
 import { hashPassword, passwordMatches } from '../staff';
+import type { Guesses } from './guesses';
 
 /** The same for 01712… and +8801712…, and made without knowing whether an account exists. */
 function guessKey(identifier: Identifier): string {
@@ -32,27 +32,29 @@ async function accountsOf(
 /** The one account that an identifier and a password open. Nothing is told before the password is right. */
 export async function findAccount(
   crossings: Crossings,
-  guesses: Budget,
+  guesses: Guesses,
   lane: string,
   { identifier: typed, password, accountId }: SignInInput,
 ): Promise<SignInCandidate> {
   const identifier = readIdentifier(typed)!;
   const accounts = await accountsOf(crossings, identifier);
-  await guesses.spend(guessKey(identifier));
-  if (accounts.length === 0) {
-    await hashPassword(lane, password);
-  }
   const opened: SignInCandidate[] = [];
-  for (const account of accounts) {
-    const chosen = accountId === undefined || accountId === account.userId;
-    if ((await passwordMatches(lane, password, account.passwordHash)) && chosen) {
-      opened.push(account);
+  const right = await guesses.attempt(guessKey(identifier), async () => {
+    if (accounts.length === 0) {
+      await hashPassword(lane, password);
     }
-  }
-  if (opened.length === 0) {
+    for (const account of accounts) {
+      const matches = await passwordMatches(lane, password, account.passwordHash);
+      const chosen = accountId === undefined || accountId === account.userId;
+      if (chosen && (await guesses.opens(account.userId, matches))) {
+        opened.push(account);
+      }
+    }
+    return opened.length > 0;
+  });
+  if (!right) {
     throw refusePeople.incorrectCredentials();
   }
-  await guesses.refund(guessKey(identifier));
 
   const usable = opened.filter(account => account.active && !account.suspended);
   if (usable.length === 0) {
