@@ -95,3 +95,10 @@ test.each([
 ])('an organisation in %s counts %i decimals', async (currency, currencyDecimals) => {
   expect((await server.addIsp({ currency })).organisation).toMatchObject({ currencyDecimals });
 });
+
+test('edits of one person that arrive together are all kept', async () => {
+  const { id } = await isp.addStaff('field');
+  const edits = [{ name: 'Renamed' }, { email: 'moved@example.com' }, { phone: '+8801766600001' }];
+  await Promise.all(edits.map(edit => isp.owner.ok.patch(`/users/${id}`, edit)));
+  expect(await isp.owner.ok.get(`/users/${id}`)).toMatchObject(Object.assign({}, ...edits));
+});

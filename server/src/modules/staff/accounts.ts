@@ -13,13 +13,20 @@ import { requireUser } from './queries';
 
 type Contact = Pick<User, 'email' | 'phone'>;
 
-/** Also locks the organisation's row, so that two changes cannot each leave the other's owner last. */
-async function readContact(tx: Tx, { email, phone }: Partial<Contact>): Promise<Contact> {
+/**
+ * Gives the organisation's country, and makes changes to its staff take turns, so that two cannot
+ * undo each other or each leave the other's owner last.
+ */
+async function lockStaff(tx: Tx): Promise<string> {
   const { country } = await tx
     .selectFrom('organisations')
     .select('country')
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+  return country;
+}
+
+function readContact({ email, phone }: Partial<Contact>, country: string): Contact {
   const contact = {
     email: email ? normaliseEmail(email) : null,
     phone: phone ? normalisePhone(phone, country) : null,
@@ -55,7 +62,7 @@ export async function addUser(
   const { name, role, fenceExempt } = input;
   const { id } = await tx
     .insertInto('users')
-    .values({ name, role, fenceExempt, passwordHash, ...(await readContact(tx, input)) })
+    .values({ name, role, fenceExempt, passwordHash, ...readContact(input, await lockStaff(tx)) })
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(contactTaken);
@@ -71,7 +78,8 @@ export async function changeUser(
   passwordHash?: string,
 ): Promise<User> {
   const { name, role, active, fenceExempt, teamIds } = changes;
-  const contact = await readContact(tx, { ...(await requireUser(tx, id)), ...changes });
+  const country = await lockStaff(tx);
+  const contact = readContact({ ...(await requireUser(tx, id)), ...changes }, country);
   await tx
     .updateTable('users')
     .set({ name, role, active, fenceExempt, passwordHash, ...contact })
