@@ -25,7 +25,8 @@ export function applyCheckOut(
     throw refuseDuty.beforeCheckIn();
   }
   const claimed = Math.max(Date.parse(time.at), Date.parse(session.startAt));
-  const at = toInstant(Math.min(claimed, hourLimitOf(session)));
+  // A phone's clock may run a little ahead, so an open session still ends by its limit.
+  const at = toInstant(session.endAt ? claimed : Math.min(claimed, hourLimitOf(session)));
   return {
     ...session,
     status: 'closed',

@@ -141,3 +141,13 @@ test('one failing session blocks neither its colleagues nor other organisations'
   await runJob();
   expect(await a.duty.alerts()).toHaveLength(1);
 });
+
+test('a queued check-out keeps its time, and the alert of a correction, after the start has moved', async () => {
+  const { duty, id, manager } = await onDuty(server);
+  server.clock.set(monday('21:00'));
+  await dutyOf(manager).correct(id, { startAt: monday('07:00') });
+
+  const ended = await duty.checkOut(id, { at: monday('19:30') });
+  expect.soft(ended).toMatchObject({ startAt: monday('07:00'), endAt: monday('19:30') });
+  expect(await duty.alerts()).toMatchObject([{ title: 'Your duty hours were corrected' }]);
+});

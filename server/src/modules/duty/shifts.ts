@@ -26,6 +26,7 @@ import {
   saveSession,
 } from './queries/sessions';
 import { within } from './queries/statements';
+import { STOP_ALERT_TITLE } from './queries/stops';
 import { judge, settleDue, settled } from './settle';
 
 function visibleTo(actor: Actor, row: SessionRow): SessionRow {
@@ -102,7 +103,7 @@ export async function checkOut(
   }
   await saveSession(tx, after);
   if (before.evidence && !after.evidence) {
-    await withdrawNotices(tx, actor.id, sessionId);
+    await withdrawNotices(tx, { userId: actor.id, targetId: sessionId, title: STOP_ALERT_TITLE });
   }
   const endsByCheckOut = after.endAt === after.checkOut?.at;
   const dropped = endsByCheckOut && (await dropPingsAfter(tx, sessionId, after.endAt!));

@@ -64,10 +64,13 @@ export async function notifyManagers(
   );
 }
 
-export async function withdrawNotices(tx: Tx, userId: string, targetId: string): Promise<void> {
+export async function withdrawNotices(
+  tx: Tx,
+  notice: Pick<Notice, 'userId' | 'targetId' | 'title'>,
+): Promise<void> {
   await tx
     .deleteFrom('notifications')
-    .where(row => row.and({ userId, targetId }))
+    .where(row => row.and(notice))
     .execute();
 }
 

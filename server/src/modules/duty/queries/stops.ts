@@ -12,6 +12,8 @@ export interface Stop {
   evidence: StopEvidence;
 }
 
+export const STOP_ALERT_TITLE = 'Duty stopped automatically';
+
 // `is true` keeps the planner off the settle_at index, which spans every organisation.
 const DUE = `
   select id, start_at as "startAt", auto_stop_hours as "autoStopHours", geofence,
@@ -52,7 +54,7 @@ const close = prepared<{ id: string }>(`
     returning s.id, s.user_id, stop.body
   )
   insert into notifications (user_id, title, body, target_type, target_id, created_at)
-  select user_id, 'Duty stopped automatically', body, 'duty', id, $3 from closed
+  select user_id, '${STOP_ALERT_TITLE}', body, 'duty', id, $3 from closed
   returning target_id as id`);
 
 /** Ends the sessions and writes each one's alert, in one statement. */
