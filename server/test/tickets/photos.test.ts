@@ -3,6 +3,7 @@ import { DAY_MS, MAX_PHOTO_BYTES } from '@workforce/domain';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeEach, expect, it } from 'vitest';
+import { toStoredPhoto } from '../../src/modules/photos/image';
 import { type Isp, type Json, type Person, clientOf, startServer } from '../support';
 
 const server = await startServer();
@@ -133,4 +134,19 @@ it('sweeps uploads that no note has claimed in 60 days', async () => {
   server.clock.advance(2 * DAY_MS);
   await server.jobs.run('photoSweep');
   expect(await storedKeys()).toEqual([attached]);
+});
+
+it("takes one organisation's photo while another's wait by the dozen", async () => {
+  const neighbour = await server.addIsp();
+  const slow = await picture(3000, 3000).png().toBuffer();
+  const flood = Array.from({ length: 30 }, () => toStoredPhoto(neighbour.organisation.id, slow));
+  const settled = Promise.allSettled(flood);
+
+  const first = await Promise.race([
+    toStoredPhoto(isp.organisation.id, jpeg).then(() => 'the quiet one'),
+    flood[12]!.then(() => 'the flood'),
+  ]);
+  expect(first).toBe('the quiet one');
+  const refused = (await settled).filter(({ status }) => status === 'rejected');
+  expect(refused).toMatchObject(Array(4).fill({ reason: { status: 503 } }));
 });

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_MEGAPIXELS, refuse, refusePhoto } from '@workforce/domain';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type sharp from 'sharp';
 
 const LONGEST_SIDE = 2048;
@@ -9,6 +9,9 @@ const AT_ONCE = 2;
 const MAX_WAITING = 24;
 
 const turns = pLimit(AT_ONCE);
+/** Each organisation queues by itself first, so its backlog never stands before a neighbour's photo. */
+const queues = new Map<string, { limit: LimitFunction; held: number }>();
+let held = 0;
 let library: Promise<typeof sharp> | undefined;
 
 /** Loaded by the first photo, so a process that gets none never pays for it. */
@@ -47,9 +50,21 @@ async function convert(upload: Buffer): Promise<Buffer> {
 }
 
 /** An upload as an upright JPEG that holds its pixels and nothing else. */
-export async function toStoredPhoto(upload: Buffer): Promise<Buffer> {
-  if (turns.pendingCount >= MAX_WAITING) {
+export async function toStoredPhoto(orgId: string, upload: Buffer): Promise<Buffer> {
+  const queue = queues.get(orgId) ?? { limit: pLimit(AT_ONCE), held: 0 };
+  if (held >= AT_ONCE + MAX_WAITING && queue.held >= AT_ONCE) {
     throw refuse.unavailable();
   }
-  return turns(convert, upload);
+  queues.set(orgId, queue);
+  queue.held += 1;
+  held += 1;
+  try {
+    return await queue.limit(() => turns(convert, upload));
+  } finally {
+    held -= 1;
+    queue.held -= 1;
+    if (queue.held === 0) {
+      queues.delete(orgId);
+    }
+  }
 }

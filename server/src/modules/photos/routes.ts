@@ -15,7 +15,7 @@ export const photoRoutes: Route[] = [
     query: photoQuerySchema,
     returns: photoReplySchema,
     async handle({ gate, caller, query, request, now }) {
-      const jpeg = await toStoredPhoto(await readUpload(request));
+      const jpeg = await toStoredPhoto(caller.orgId, await readUpload(request));
       const key = query.clientId ?? randomUUID();
       await gate.transaction(tx => storePhoto(tx, { key, uploadedBy: caller.id, jpeg }, now));
       return { key };
