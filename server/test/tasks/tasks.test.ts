@@ -147,6 +147,42 @@ describe('skipping', () => {
 
     expect(await technician.ok.post(`${path}/skip`, sent)).toMatchObject({ status: 'pending' });
   });
+
+  test.each([DHAKA, { active: false }])(
+    'a repeat is answered after the office has set %j',
+    async changes => {
+      const { technician, manager, path, listed, edit } = await setUp();
+      const sent = action({ reason: 'Gate locked' });
+      const { customer, ...first } = await technician.ok.post(`${path}/skip`, sent);
+      await edit(changes);
+
+      expect(await technician.ok.post(`${path}/skip`, sent)).toEqual({
+        ...first,
+        customer: { ...customer, ...changes },
+      });
+      expect((await manager.get(path)).status).toBe(404);
+      expect((await technician.post(`${path}/capture`, fix({ lat: 1 }))).status).toBe(404);
+      server.clock.advance(SKIP_MS);
+      await server.jobs.run('skippedTasks');
+      expect([await listed(manager), await listed(manager, 'status=skipped')]).toEqual([[], []]);
+
+      await edit({ ...UNPLACED, active: true });
+      expect(await listed()).toMatchObject([{ status: 'pending', skipReason: null }]);
+    },
+  );
+});
+
+test.each(['capture', 'skip'])('a queued %s is marked, with both times', async verb => {
+  const { technician, manager, path } = await setUp();
+  server.clock.advance(0);
+  const at = server.clock.iso(-HOUR_MS);
+  await technician.ok.post(`${path}/${verb}`, fix({ at }));
+
+  expect(await manager.ok.get(path)).toMatchObject({
+    changedAt: at,
+    receivedAt: server.clock.iso(),
+    recordedOffline: true,
+  });
 });
 
 describe('assigning', () => {

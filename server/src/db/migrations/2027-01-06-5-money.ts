@@ -39,8 +39,11 @@ ${tenantTable(
   `id uuid not null default gen_random_uuid(),
   customer_id uuid not null,
   assignee_id uuid,
-  status text not null default 'pending' check (status in ('pending', 'captured', 'skipped')),
+  -- A task that is no longer needed is dropped. No call shows it, but a repeat can be answered.
+  status text not null default 'pending'
+    check (status in ('pending', 'captured', 'skipped', 'dropped')),
   changed_at timestamptz(3) not null,
+  received_at timestamptz(3),
   captured_lat double precision,
   captured_lng double precision,
   captured_accuracy_m double precision,
@@ -60,7 +63,7 @@ ${tenantTable(
   foreign key (org_id, captured_by) references users,
   foreign key (org_id, skipped_by) references users`,
 )}
-create unique index on location_tasks (org_id, customer_id) where status <> 'captured';
+create unique index on location_tasks (org_id, customer_id) where status in ('pending', 'skipped');
 create index on location_tasks (org_id, customer_id) where status = 'captured';
 ${['pending', 'skipped', 'captured'].map(taskListIndexes).join('')}
 `;

@@ -25,8 +25,9 @@ export interface MoneyTables {
     id: Generated<string>;
     customerId: string;
     assigneeId: string | null;
-    status: Generated<TaskStatus>;
+    status: Generated<TaskStatus | 'dropped'>;
     changedAt: string;
+    receivedAt: string | null;
     capturedLat: number | null;
     capturedLng: number | null;
     capturedAccuracyM: number | null;

@@ -1,7 +1,10 @@
 import {
+  type ActionFields,
   type CaptureInput,
   type LocationTask,
   type SkipInput,
+  type TaskCapture,
+  type TaskSkip,
   assignTask,
   captureTask,
   maySeeTask,
@@ -14,7 +17,7 @@ import { type Tx, isRepeat } from '../../db';
 import type { Caller } from '../../http';
 import { notify } from '../notifications';
 import { requireActiveUser } from '../staff';
-import { changeTask, lockTask, placeCustomer, readTask } from './queries';
+import { changeTask, lockTask, placeCustomer, readActedTask, readTask } from './queries';
 
 export function visible(task: LocationTask, caller: Caller): LocationTask {
   if (!maySeeTask(task, caller)) {
@@ -23,38 +26,39 @@ export function visible(task: LocationTask, caller: Caller): LocationTask {
   return task;
 }
 
-/** A repeat is answered even if the task has since gone to someone else: its reply was lost. */
-export async function capture(
-  tx: Tx,
-  caller: Caller,
-  id: string,
-  input: CaptureInput,
-  now: number,
-): Promise<LocationTask> {
-  const action = { clientId: input.clientId, userId: caller.id, kind: 'task.capture' };
-  if (!(await isRepeat(tx, { ...action, targetId: id }))) {
-    const task = visible(await lockTask(tx, id), caller);
-    const { at, recordedOffline } = resolveActionTime(input, now);
-    const changes = captureTask(task, input, caller, at);
-    await placeCustomer(tx, task.customerId, input, now);
-    await changeTask(tx, id, { ...changes, recordedOffline });
-  }
-  return readTask(tx, id);
+interface TaskCall<Body> {
+  tx: Tx;
+  caller: Caller;
+  params: { id: string };
+  body: Body;
+  now: number;
 }
 
-export async function skip(
-  tx: Tx,
-  caller: Caller,
-  id: string,
-  input: SkipInput,
-  now: number,
+/** Acts once per clientId. A repeat is answered whoever has the task by now: its reply was lost. */
+async function once(
+  kind: string,
+  { tx, caller, params: { id }, body, now }: TaskCall<ActionFields>,
+  act: (task: LocationTask, at: string) => Promise<TaskCapture | TaskSkip>,
 ): Promise<LocationTask> {
-  const action = { clientId: input.clientId, userId: caller.id, kind: 'task.skip' };
-  if (!(await isRepeat(tx, { ...action, targetId: id }))) {
+  if (!(await isRepeat(tx, { clientId: body.clientId, userId: caller.id, kind, targetId: id }))) {
     const task = visible(await lockTask(tx, id), caller);
-    await changeTask(tx, id, skipTask(task, input, caller, resolveActionTime(input, now).at));
+    const { at, ...arrival } = resolveActionTime(body, now);
+    await changeTask(tx, id, { ...(await act(task, at)), ...arrival });
   }
-  return readTask(tx, id);
+  return readActedTask(tx, id);
+}
+
+export function capture(call: TaskCall<CaptureInput>): Promise<LocationTask> {
+  const { tx, caller, body, now } = call;
+  return once('task.capture', call, async (task, at) => {
+    const changes = captureTask(task, body, caller, at);
+    await placeCustomer(tx, task.customerId, body, now);
+    return changes;
+  });
+}
+
+export function skip(call: TaskCall<SkipInput>): Promise<LocationTask> {
+  return once('task.skip', call, async (task, at) => skipTask(task, call.body, call.caller, at));
 }
 
 export async function assign(

@@ -5,6 +5,7 @@ import {
   type Page,
   type Point,
   type TaskQuery,
+  type TaskStatus,
   idSchema,
   instantSchema,
   isManager,
@@ -21,7 +22,6 @@ const COLUMNS = [
   'id',
   'customerId',
   'assigneeId',
-  'status',
   'changedAt',
   'capturedLat',
   'capturedLng',
@@ -29,6 +29,7 @@ const COLUMNS = [
   'placedByHand',
   'mocked',
   'recordedOffline',
+  'receivedAt',
   'capturedBy',
   'capturedByName',
   'capturedAt',
@@ -46,13 +47,16 @@ const customer = sql<Customer>`(
 
 const assigneeName = sql<string | null>`(select u.name from users u where u.id = assignee_id)`;
 
+/** Only the repeat of a skip ever reads a dropped task. */
+const shownStatus = sql<TaskStatus>`case status when 'dropped' then 'skipped' else status end`;
+
 type Tasks<Row> = SelectQueryBuilder<Tables, 'locationTasks', Row>;
 
 function tasks(tx: Tx): Tasks<LocationTask> {
   return tx
     .selectFrom('locationTasks')
     .select(COLUMNS)
-    .select([customer.as('customer'), assigneeName.as('assigneeName')]);
+    .select([shownStatus.as('status'), customer.as('customer'), assigneeName.as('assigneeName')]);
 }
 
 /** What a person may see, in parts that each read one index in order. */
@@ -96,7 +100,13 @@ export async function countPendingTasks(tx: Tx, actor: Actor): Promise<number> {
 export function readTask(tx: Tx, id: string): Promise<LocationTask> {
   return tasks(tx)
     .where('id', '=', id)
+    .where('status', '<>', 'dropped')
     .executeTakeFirstOrThrow(() => refuse.notFound('Task'));
+}
+
+/** The task of an action that is on record, even if the office has since made it needless. */
+export function readActedTask(tx: Tx, id: string): Promise<LocationTask> {
+  return tasks(tx).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 /** Whatever changes a customer's task holds that customer's row, as an edit or an import does. */

@@ -35,7 +35,7 @@ export const taskRoutes: Route[] = [
     params: idParamsSchema,
     body: captureSchema,
     returns: locationTaskSchema,
-    handle: ({ tx, caller, params, body, now }) => capture(tx, caller, params.id, body, now),
+    handle: capture,
   }),
   route({
     call: 'POST /tasks/:id/skip',
@@ -44,7 +44,7 @@ export const taskRoutes: Route[] = [
     params: idParamsSchema,
     body: skipSchema,
     returns: locationTaskSchema,
-    handle: ({ tx, caller, params, body, now }) => skip(tx, caller, params.id, body, now),
+    handle: skip,
   }),
   route({
     call: 'POST /tasks/:id/assign',

@@ -17,8 +17,9 @@ export async function syncLocationTasks(
       select id, active and lat is null as missing from customers
       where id = any(${customerIds}::uuid[])
     ), dropped as (
-      delete from location_tasks
-      where status <> 'captured' and customer_id = any(array(select id from changed where not missing))
+      update location_tasks set status = 'dropped'
+      where status in ('pending', 'skipped')
+        and customer_id = any(array(select id from changed where not missing))
     )
     insert into location_tasks (customer_id, changed_at)
     select id, ${toInstant(now)}::timestamptz from changed where missing
