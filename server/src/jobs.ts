@@ -1,6 +1,6 @@
 import { toInstant } from '@workforce/domain';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Crossings } from './db';
+import type { Crossings, Gate } from './db';
 import { loggable } from './http';
 
 export interface JobContext {
@@ -15,6 +15,27 @@ export interface Job {
   name: string;
   everyMs: number;
   run(context: JobContext): Promise<void>;
+}
+
+/**
+ * Does a job's work in every organisation, a slice at a time for as long as `slice` says that more
+ * is left. One that fails is logged with `failure` and holds up no other.
+ */
+export async function inEachOrganisation(
+  { crossings, log, signal }: JobContext,
+  failure: string,
+  slice: (gate: Gate) => Promise<boolean>,
+): Promise<void> {
+  for (const { id: orgId } of await crossings.organisations()) {
+    try {
+      let more = true;
+      while (more && !signal.aborted) {
+        more = await slice(crossings.gateOf(orgId));
+      }
+    } catch (error) {
+      log.error({ orgId, error: loggable(error) }, failure);
+    }
+  }
 }
 
 /** Runs each job at start and then at its pace, never twice at once in this process. */

@@ -27,6 +27,10 @@ export function clockShiftMs(sentAt: string | undefined, now: number): number {
 
 export const isInFuture = (time: number, now: number): boolean => time > now + CLOCK_TOLERANCE_MS;
 
+/** What is marked `recordedOffline`. */
+export const isReceivedLate = (time: number, now: number): boolean =>
+  now - time > CLOCK_TOLERANCE_MS;
+
 /** When an action truly happened, whatever the phone's clock says. Refuses the future. */
 export function resolveActionTime(
   action: Pick<ActionFields, 'at' | 'sentAt'>,
@@ -40,6 +44,6 @@ export function resolveActionTime(
   return {
     at: toInstant(Math.max(0, at)),
     receivedAt: toInstant(now),
-    recordedOffline: now - at > CLOCK_TOLERANCE_MS,
+    recordedOffline: isReceivedLate(at, now),
   };
 }

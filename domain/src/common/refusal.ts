@@ -26,6 +26,8 @@ export class Refusal extends Error {
   }
 }
 
+export const statusWords = (status: string): string => status.replace('_', ' ');
+
 /** Refusals that any call can give. Each area keeps its own in its `refusals.ts`. */
 export const refuse = {
   malformed: (message: string, field?: string): Refusal =>
@@ -35,6 +37,13 @@ export const refuse = {
     new Refusal(403, 'forbidden', message),
   /** Also the answer for a record that the caller may not see. It never repeats the id. */
   notFound: (what: string): Refusal => new Refusal(404, 'not_found', `${what} not found`),
+  illegalMove: (what: string, currentStatus: string, consequence: string): Refusal =>
+    new Refusal(
+      409,
+      'illegal_move',
+      `This ${what} is ${statusWords(currentStatus)}, so ${consequence}`,
+      { currentStatus },
+    ),
   clientIdReused: (): Refusal =>
     new Refusal(409, 'client_id_reused', 'This clientId already belongs to another action'),
   tooLarge: (message: string): Refusal => new Refusal(413, 'too_large', message),

@@ -1,4 +1,4 @@
-import { Refusal, refuse } from '../common';
+import { refuse, statusWords } from '../common';
 import { type Role, isManager } from '../people';
 import { ACTIVE_TICKET_STATUSES, type TicketStatus } from './schemas';
 
@@ -23,13 +23,7 @@ export function checkTicketMove(from: TicketStatus, to: TicketStatus, role: Role
     throw refuse.forbidden('Only a manager can close a ticket');
   }
   if (!MOVES[from].includes(to)) {
-    const words = (status: TicketStatus): string => status.replace('_', ' ');
-    throw new Refusal(
-      409,
-      'illegal_move',
-      `This ticket is ${words(from)}, so it cannot be set to ${words(to)}`,
-      { currentStatus: from },
-    );
+    throw refuse.illegalMove('ticket', from, `it cannot be set to ${statusWords(to)}`);
   }
 }
 

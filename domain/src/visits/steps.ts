@@ -1,4 +1,12 @@
-import { type ActionFields, Refusal, dayOf, distanceM, pointOf, refuse } from '../common';
+import {
+  type ActionFields,
+  Refusal,
+  dayOf,
+  distanceM,
+  pointOf,
+  refuse,
+  statusWords,
+} from '../common';
 import { type Actor, isManager } from '../people';
 import {
   UNFINISHED_VISIT_STATUSES,
@@ -40,8 +48,6 @@ const COMES_FROM: Record<VisitStatus, readonly VisitStatus[]> = {
   cancelled: UNFINISHED_VISIT_STATUSES,
 };
 
-const words = (status: VisitStatus): string => status.replace('_', ' ');
-
 export const isVisitUnfinished = ({ status }: Pick<Visit, 'status'>): boolean =>
   UNFINISHED_VISIT_STATUSES.includes(status);
 
@@ -57,16 +63,8 @@ export function isVisitOverdue(
 export const maySeeVisit = (visit: Pick<Visit, 'technicianId'>, actor: Actor): boolean =>
   isManager(actor.role) || visit.technicianId === actor.id;
 
-function stale(visit: Visit, consequence: string): Refusal {
-  return new Refusal(
-    409,
-    'illegal_move',
-    `This visit is ${words(visit.status)}, so ${consequence}`,
-    {
-      currentStatus: visit.status,
-    },
-  );
-}
+const stale = (visit: Visit, consequence: string): Refusal =>
+  refuse.illegalMove('visit', visit.status, consequence);
 
 function checkTechnician(visit: Visit, actor: Actor): void {
   if (visit.technicianId !== actor.id) {
@@ -110,7 +108,7 @@ export function takeVisitStep(
     throw refuse.forbidden('Only a manager can cancel a visit');
   }
   if (!COMES_FROM[status].includes(visit.status)) {
-    throw stale(visit, `it cannot be set to ${words(status)}`);
+    throw stale(visit, `it cannot be set to ${statusWords(status)}`);
   }
   // Each request's time moves by its own network delay, so a step can seem to precede the last.
   const previous = visit.arrivedAt ?? visit.travelStartedAt;

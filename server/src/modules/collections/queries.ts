@@ -3,13 +3,11 @@ import {
   type DayTotals,
   type Page,
   type PageQuery,
-  idSchema,
-  instantSchema,
   refuse,
 } from '@workforce/domain';
 import { type Insertable, type SelectQueryBuilder, type Selectable, sql } from 'kysely';
-import { z } from 'zod';
-import { type Tables, type Tx, readCursor, toPage } from '../../db';
+import { type Tables, type Tx, toPage } from '../../db';
+import { pastCursor } from '../sharedSql';
 
 type Row = Tables['collections'];
 
@@ -17,8 +15,6 @@ export interface CollectionFilter {
   collectorId: string | null;
   span: { start: string; end: string } | null;
 }
-
-const CURSOR = z.tuple([instantSchema, idSchema]);
 
 function toCollection({ customerName, accountNo, ...row }: Selectable<Row>): Collection {
   return {
@@ -45,10 +41,9 @@ export async function listCollections(
   filter: CollectionFilter,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Collection>> {
-  const last = readCursor(cursor, CURSOR);
   const rows = await matching(tx, filter)
     .selectAll()
-    .where(last ? sql<boolean>`(created_at, id) < (${last[0]}, ${last[1]})` : sql.lit(true))
+    .where(pastCursor(cursor, 'created_at', 'desc'))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)

@@ -2,7 +2,7 @@ import { HOUR_MS, toInstant } from '@workforce/domain';
 import pLimit from 'p-limit';
 import type { DueSession } from '../../db';
 import { loggable } from '../../http';
-import type { Job, JobContext } from '../../jobs';
+import { type Job, type JobContext, inEachOrganisation } from '../../jobs';
 import { expireTrails } from './queries/pings';
 import { applyStops } from './settle';
 
@@ -66,19 +66,9 @@ export const autoStop: Job = {
 export const pingRetention: Job = {
   name: 'pingRetention',
   everyMs: HOUR_MS,
-  async run({ crossings, clock, log, signal }) {
-    for (const { id: orgId } of await crossings.organisations()) {
-      try {
-        let more = true;
-        while (more && !signal.aborted) {
-          const expired = await crossings
-            .gateOf(orgId)
-            .trip(expireTrails(clock(), TRAILS_PER_WRITE));
-          more = expired.length === TRAILS_PER_WRITE;
-        }
-      } catch (error) {
-        log.error({ orgId, error: loggable(error) }, 'old pings could not be deleted');
-      }
-    }
-  },
+  run: context =>
+    inEachOrganisation(context, 'old pings could not be deleted', async gate => {
+      const expired = await gate.trip(expireTrails(context.clock(), TRAILS_PER_WRITE));
+      return expired.length === TRAILS_PER_WRITE;
+    }),
 };

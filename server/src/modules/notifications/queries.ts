@@ -4,14 +4,12 @@ import {
   type NotificationQuery,
   ROLES_OF_RANK,
   type StaffNotification,
-  idSchema,
-  instantSchema,
   refuse,
   toInstant,
 } from '@workforce/domain';
 import { sql } from 'kysely';
-import { z } from 'zod';
-import { type Tx, readCursor, toPage } from '../../db';
+import { type Tx, toPage } from '../../db';
+import { pastCursor } from '../sharedSql';
 
 export type Notice = Pick<
   StaffNotification,
@@ -28,7 +26,6 @@ const COLUMNS = [
   'createdAt',
   'readAt',
 ] as const;
-const CURSOR = z.tuple([instantSchema, idSchema]);
 
 /** A notification is dated before its transaction commits, so each poll looks back this far. */
 const POLL_OVERLAP_MS = 2 * MINUTE_MS;
@@ -90,13 +87,12 @@ export async function listNotifications(
   { limit, cursor, after }: NotificationQuery,
   now: number,
 ): Promise<NotificationPage> {
-  const last = readCursor(cursor, CURSOR);
   const rows = await tx
     .selectFrom('notifications')
     .select(COLUMNS)
     .where('userId', '=', userId)
     .where('createdAt', '>', after ?? toInstant(0))
-    .where(last ? sql<boolean>`(created_at, id) < (${last[0]}, ${last[1]})` : sql.lit(true))
+    .where(pastCursor(cursor, 'created_at', 'desc'))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@workforce/domain';
-import type { Job } from '../../jobs';
+import { type Job, inEachOrganisation } from '../../jobs';
 import { dropUnattached } from './queries';
 
 /** Twice a token's life: the photo's note may be waiting on a phone that is signed out. */
@@ -10,14 +10,10 @@ export const photoJobs: Job[] = [
   {
     name: 'photoSweep',
     everyMs: DAY_MS,
-    async run({ crossings, clock, signal }) {
-      const before = clock() - KEEP_UNATTACHED_MS;
-      for (const { id } of await crossings.organisations()) {
-        let dropped = SLICE;
-        while (dropped === SLICE && !signal.aborted) {
-          dropped = await crossings.gateOf(id).transaction(tx => dropUnattached(tx, before, SLICE));
-        }
-      }
-    },
+    run: context =>
+      inEachOrganisation(context, 'stray photos could not be deleted', async gate => {
+        const before = context.clock() - KEEP_UNATTACHED_MS;
+        return (await gate.transaction(tx => dropUnattached(tx, before, SLICE))) === SLICE;
+      }),
   },
 ];

@@ -1,22 +1,17 @@
 import {
   type Actor,
-  type Customer,
   type LocationTask,
   type Page,
   type Point,
   type TaskQuery,
   type TaskStatus,
-  idSchema,
-  instantSchema,
   isManager,
   refuse,
   toInstant,
 } from '@workforce/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { z } from 'zod';
-import { type Tables, type Tx, readCursor, toPage } from '../../db';
-
-const CURSOR = z.tuple([instantSchema, idSchema]);
+import { type Tables, type Tx, toPage } from '../../db';
+import { customerJson, pastCursor } from '../sharedSql';
 
 const COLUMNS = [
   'id',
@@ -39,12 +34,6 @@ const COLUMNS = [
   'skipReason',
 ] as const;
 
-const customer = sql<Customer>`(
-  select json_build_object('id', c.id, 'orgId', c.org_id, 'name', c.name, 'accountNo', c.account_no,
-    'phone', c.phone, 'addressText', c.address_text, 'lat', c.lat, 'lng', c.lng,
-    'balanceDueMinor', c.balance_due_minor, 'active', c.active)
-  from customers c where c.id = customer_id)`;
-
 const assigneeName = sql<string | null>`(select u.name from users u where u.id = assignee_id)`;
 
 /** Only the repeat of a skip ever reads a dropped task. */
@@ -56,7 +45,11 @@ function tasks(tx: Tx): Tasks<LocationTask> {
   return tx
     .selectFrom('locationTasks')
     .select(COLUMNS)
-    .select([shownStatus.as('status'), customer.as('customer'), assigneeName.as('assigneeName')]);
+    .select([
+      shownStatus.as('status'),
+      customerJson.as('customer'),
+      assigneeName.as('assigneeName'),
+    ]);
 }
 
 /** What a person may see, in parts that each read one index in order. */
@@ -73,10 +66,9 @@ export async function listTasks(
   actor: Actor,
   { status, scope, customerId, limit, cursor }: TaskQuery,
 ): Promise<Page<LocationTask>> {
-  const last = readCursor(cursor, CURSOR);
   const matching = tasks(tx)
     .where(row => row.and({ status, customerId }))
-    .where(last ? sql<boolean>`(changed_at, id) < (${last[0]}, ${last[1]})` : sql.lit(true))
+    .where(pastCursor(cursor, 'changed_at', 'desc'))
     .orderBy('changedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);

@@ -1,7 +1,7 @@
 import { HOUR_MS, SKIP_MS, toInstant } from '@workforce/domain';
 import { sql } from 'kysely';
 import type { Tx } from '../../db';
-import type { Job } from '../../jobs';
+import { type Job, inEachOrganisation } from '../../jobs';
 
 /**
  * Gives each of these customers that is active and has no coordinates one open task, and drops
@@ -40,12 +40,10 @@ export const taskJobs: Job[] = [
   {
     name: 'skippedTasks',
     everyMs: HOUR_MS,
-    async run({ crossings, clock, signal }) {
-      for (const { id } of await crossings.organisations()) {
-        if (!signal.aborted) {
-          await crossings.gateOf(id).transaction(tx => bringBackSkipped(tx, clock()));
-        }
-      }
-    },
+    run: context =>
+      inEachOrganisation(context, 'skipped tasks could not be brought back', async gate => {
+        await gate.transaction(tx => bringBackSkipped(tx, context.clock()));
+        return false;
+      }),
   },
 ];

@@ -1,38 +1,28 @@
 import {
   type Actor,
-  type Customer,
   type Page,
   UNFINISHED_VISIT_STATUSES,
   type Visit,
   type VisitQuery,
   dayOf,
   daySpan,
-  idSchema,
-  instantSchema,
   isManager,
   maySeeVisit,
   refuse,
 } from '@workforce/domain';
 import { type RawBuilder, sql } from 'kysely';
-import { z } from 'zod';
-import { type Tx, readCursor, toPage } from '../../db';
+import { type Tx, toPage } from '../../db';
+import { customerJson, pastCursor } from '../sharedSql';
 
 type Reader = Actor & { timeZone: string };
-
-const CURSOR = z.tuple([instantSchema, idSchema]);
 
 /** Spelt out, as in the partial indexes, so that the planner sees that they apply. */
 const UNFINISHED = sql`status in (${sql.join(UNFINISHED_VISIT_STATUSES.map(sql.lit))})`;
 
 /** Whole visits, for the rows of `visits` that a query gives. */
 async function readVisits(tx: Tx, rows: RawBuilder<unknown>): Promise<Visit[]> {
-  const customer = sql<Customer>`(
-    select json_build_object('id', id, 'orgId', org_id, 'name', name, 'accountNo', account_no,
-      'phone', phone, 'addressText', address_text, 'lat', lat, 'lng', lng,
-      'balanceDueMinor', balance_due_minor, 'active', active)
-    from customers where id = visit.customer_id)`;
   const result = await sql<Visit>`
-    select visit.*, ${customer} as customer, received_late <> '{}' as recorded_offline,
+    select visit.*, ${customerJson} as customer, received_late <> '{}' as recorded_offline,
       (select name from users where id = visit.technician_id) as technician_name,
       (select number from tickets where id = visit.ticket_id) as ticket_number
     from (${rows}) visit order by scheduled_at, id`.execute(tx);
@@ -79,13 +69,12 @@ export async function listVisits(
   if (query.scope === 'team' && !isManager(reader.role)) {
     throw refuse.forbidden("Only a manager can see the team's visits");
   }
-  const after = readCursor(query.cursor, CURSOR);
   const conditions = [
     query.scope === 'mine' && sql`technician_id = ${reader.id}`,
     query.technicianId && sql`technician_id = ${query.technicianId}`,
     query.customerId && sql`customer_id = ${query.customerId}`,
     query.ticketId && sql`ticket_id = ${query.ticketId}`,
-    after && sql`(scheduled_at, id) > (${after[0]}, ${after[1]})`,
+    pastCursor(query.cursor, 'scheduled_at', 'asc'),
   ].filter(Boolean);
   const earliest = sql`order by scheduled_at, id limit ${query.limit + 1}`;
   const parts = rangesOf(query.when, reader.timeZone, now).map(

@@ -1,5 +1,4 @@
 import {
-  CLOCK_TOLERANCE_MS,
   type JudgedPing,
   MAX_PINGS_PER_SESSION,
   type Page,
@@ -9,13 +8,12 @@ import {
   type TimedPing,
   type VisitSpan,
   certainDistanceM,
-  idSchema,
-  instantSchema,
+  isReceivedLate,
   toInstant,
 } from '@workforce/domain';
 import { sql } from 'kysely';
-import { z } from 'zod';
-import { type Query, type Tx, prepared, readCursor, toPage } from '../../../db';
+import { type Query, type Tx, prepared, toPage } from '../../../db';
+import { pastCursor } from '../../sharedSql';
 import { HEARD, SESSION_COLUMNS, type SessionRow } from './sessionRow';
 import { distanceSql, within } from './statements';
 
@@ -161,26 +159,23 @@ export async function dropPingsAfter(tx: Tx, sessionId: string, endAt: string): 
   return numDeletedRows > 0;
 }
 
-const CURSOR = z.tuple([instantSchema, idSchema]);
-
 export async function listPings(
   tx: Tx,
   sessionId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<StoredPing>> {
-  const last = readCursor(cursor, CURSOR);
   const rows = await tx
     .selectFrom('pings')
     .select([...COLUMNS, 'sessionId', 'receivedAt'])
     .where('sessionId', '=', sessionId)
-    .where(last ? sql<boolean>`(at, id) > (${last[0]}, ${last[1]})` : sql.lit(true))
+    .where(pastCursor(cursor, 'at', 'asc'))
     .orderBy('at')
     .orderBy('id')
     .limit(limit + 1)
     .execute();
   const pings = rows.map(row => ({
     ...row,
-    recordedOffline: Date.parse(row.receivedAt) - Date.parse(row.at) > CLOCK_TOLERANCE_MS,
+    recordedOffline: isReceivedLate(Date.parse(row.at), Date.parse(row.receivedAt)),
   }));
   return toPage(pings, limit, ping => [ping.at, ping.id]);
 }
