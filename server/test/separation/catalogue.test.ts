@@ -47,7 +47,7 @@ test.each([
 });
 
 /** Ids that no foreign key could hold: a row's own, or one that may be of any table. */
-const FREE_IDS = ['org_id', 'id', 'key', 'client_id', 'target_id'];
+const FREE_IDS = ['org_id', 'id', 'key', 'client_id', 'target_id', 'run_id'];
 
 /** Columns whose migration says why they have no foreign key. No caller's id ever reaches them. */
 const UNKEYED = ['customer_terms.customer_id'];
