@@ -1,7 +1,17 @@
-import { type ActionTime, CLOCK_TOLERANCE_MS, type Fix, HOUR_MS, dayOf, refuse } from '../common';
+import {
+  type ActionTime,
+  CLOCK_TOLERANCE_MS,
+  type Fix,
+  HOUR_MS,
+  dayOf,
+  refuse,
+  toInstant,
+} from '../common';
 import type { Organisation, User } from '../people';
+import { overlap } from './corrections';
 import { refuseDuty } from './refusals';
 import { CHECK_IN_ACCURACY_M, type DutySession, type SessionTimes } from './schemas';
+import { hourLimitOf } from './stop';
 
 export const OLDEST_CHECK_IN_HOURS = 72;
 
@@ -42,6 +52,27 @@ export function admitCheckIn({
     throw refuseDuty.overlaps(latest);
   }
   return latest.endAt;
+}
+
+/**
+ * As `admitCheckIn`, for one that waited on a phone while later sessions were worked on another.
+ * Its check-out is yet to come, so the whole hour limit must have passed and be clear of `others`:
+ * the session before it and all after it, every one of them closed.
+ */
+export function admitOvertakenCheckIn(
+  { fix, time, organisation }: Pick<CheckInFacts, 'fix' | 'time' | 'organisation'>,
+  others: readonly SessionTimes[],
+): string {
+  const previous = others.find(other => other.startAt < time.at) ?? null;
+  const startAt = admitCheckIn({ fix, time, latest: previous });
+  const endAt = toInstant(hourLimitOf({ startAt, autoStopHours: organisation.autoStopHours }));
+  const reached = others.find(
+    other => other !== previous && (endAt >= time.receivedAt || overlap({ startAt, endAt }, other)),
+  );
+  if (reached) {
+    throw refuseDuty.overlaps(reached);
+  }
+  return startAt;
 }
 
 /** The session that a check-in opens, with the organisation's terms frozen into it. */

@@ -208,3 +208,46 @@ describe('disabling an account', () => {
     });
   });
 });
+
+describe('a day queued on a phone that was away while another phone was used', () => {
+  const tuesday = (clock: string) => plus(monday(clock), 24 * HOUR);
+
+  async function setUp() {
+    server.clock.set(tuesday('08:00'));
+    const { technician } = await server.addIsp();
+    const duty = dutyOf(technician);
+    const newer = await duty.checkIn();
+    server.clock.set(tuesday('17:00'));
+    const send = (at: string) => technician.post('/duty/checkin', checkInBody({ at }));
+    return { duty, newer, send };
+  }
+
+  test('is recorded before the newer session', async () => {
+    const { duty, newer } = await setUp();
+    await duty.checkOut(newer.id);
+    for (const [from, to] of [
+      ['08:00', '12:00'],
+      ['13:00', '17:00'],
+    ]) {
+      const { id } = await duty.checkIn({ at: monday(from!) });
+      await duty.checkOut(id, { at: monday(to!) });
+    }
+
+    expect(await duty.history()).toMatchObject([
+      { startAt: tuesday('08:00'), endAt: tuesday('17:00') },
+      { startAt: monday('13:00'), endAt: monday('17:00'), endReason: 'manual' },
+      { startAt: monday('08:00'), endAt: monday('12:00'), endReason: 'manual' },
+    ]);
+    expect(await duty.alerts()).toEqual([]);
+  });
+
+  test('waits for an open session, and is refused where it could run into another', async () => {
+    const { duty, newer, send } = await setUp();
+    expect((await send(monday('08:00'))).body.code).toBe('already_on_duty');
+    await duty.checkOut(newer.id);
+
+    expect((await send(monday('20:01'))).body.code).toBe('overlaps_session');
+    expect((await send(monday('20:00'))).body).toMatchObject({ endAt: tuesday('08:00') });
+    expect((await send(monday('21:00'))).body.code).toBe('overlaps_session');
+  });
+});

@@ -1,9 +1,12 @@
 import {
   type Actor,
+  CLOCK_TOLERANCE_MS,
+  type CheckInFacts,
   type CheckInInput,
   type CheckOutInput,
   type DutySession,
   admitCheckIn,
+  admitOvertakenCheckIn,
   applyCheckOut,
   beginSession,
   maySeeDutyOf,
@@ -24,6 +27,7 @@ import {
   lockSession,
   readSession,
   saveSession,
+  sessionsAround,
 } from './queries/sessions';
 import { within } from './queries/statements';
 import { STOP_ALERT_TITLE } from './queries/stops';
@@ -59,6 +63,15 @@ export async function lockOwnSession(
   return settled(tx, row, now);
 }
 
+async function startOf(tx: Tx, facts: CheckInFacts): Promise<string> {
+  const { id, user, time, latest } = facts;
+  if (!latest?.endAt || Date.parse(latest.startAt) - Date.parse(time.at) <= CLOCK_TOLERANCE_MS) {
+    return admitCheckIn(facts);
+  }
+  const since = { startAt: time.at, endAt: null };
+  return admitOvertakenCheckIn(facts, await sessionsAround(tx, { id, userId: user.id }, since));
+}
+
 export async function checkIn(
   tx: Tx,
   actor: Actor,
@@ -74,12 +87,9 @@ export async function checkIn(
     }
     const newest = await lockLatestSession(tx, actor.id);
     const latest = newest ? await settled(tx, newest, now) : null;
-    const at = admitCheckIn({ fix: input, time, latest });
-    const organisation = await readOrganisation(tx);
-    await insertSession(
-      tx,
-      beginSession({ id, fix: input, time: { ...time, at }, user, organisation }),
-    );
+    const facts = { id, fix: input, time, user, latest, organisation: await readOrganisation(tx) };
+    const at = await startOf(tx, facts);
+    await insertSession(tx, beginSession({ ...facts, time: { ...time, at } }));
   }
   // A check-in that waited long enough in a queue is overdue on arrival.
   return viewSession(tx, actor, id, now);

@@ -119,7 +119,7 @@ export async function saveSession(tx: Tx, session: DutySession): Promise<void> {
 /** The person's other sessions that could touch these times: those within, and the one before. */
 export async function sessionsAround(
   tx: Tx,
-  { id, userId }: DutySession,
+  { id, userId }: Pick<DutySession, 'id' | 'userId'>,
   { startAt, endAt }: SessionTimes,
 ): Promise<SessionTimes[]> {
   const others = sql`
