@@ -1,7 +1,10 @@
 export interface Limits {
   organisationRequestsPerMinute: number;
   accountRequestsPerMinute: number;
-  /** The part of one connection's time that a busy organisation keeps beside a quiet one. */
+  /**
+   * The part of the time that a busy organisation may use the database beside a quiet one. Under a
+   * half, so that most of the quiet one's calls find the server free.
+   */
   fairShare: number;
   /** No sign-in is answered sooner, so its time does not tell how many accounts matched. */
   signInFloorMs: number;
@@ -10,7 +13,7 @@ export interface Limits {
 export const DEFAULT_LIMITS: Limits = {
   organisationRequestsPerMinute: 30_000,
   accountRequestsPerMinute: 6000,
-  fairShare: 0.25,
+  fairShare: 0.4,
   signInFloorMs: 250,
 };
 

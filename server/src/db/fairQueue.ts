@@ -5,14 +5,15 @@ interface Lane {
   running: number;
   pauses: number;
   waiting: Array<() => void>;
-  /** Milliseconds of slot time that the lane may still use at full speed. */
+  /** Milliseconds for which the lane may still work without a rest, in however many slots. */
   credit: number;
   creditAt: number;
+  chargedUntil: number;
 }
 
 export interface FairQueueOptions {
   slots: number;
-  /** The part of one slot's time that a lane keeps while a quieter lane is at work. */
+  /** The part of the time that a busy lane may work while a quieter lane is at work. */
   share: number;
 }
 
@@ -75,8 +76,8 @@ export class FairQueue {
   private lane(key: string): Lane {
     let lane = this.lanes.get(key);
     if (!lane) {
-      const creditAt = performance.now();
-      lane = { key, running: 0, pauses: 0, waiting: [], credit: MAX_CREDIT_MS, creditAt };
+      const account = { credit: MAX_CREDIT_MS, creditAt: performance.now(), chargedUntil: 0 };
+      lane = { key, running: 0, pauses: 0, waiting: [], ...account };
       this.lanes.set(key, lane);
     }
     return lane;
@@ -90,7 +91,9 @@ export class FairQueue {
   private finish(lane: Lane, startedAt: number): void {
     const now = performance.now();
     this.refill(lane, now);
-    lane.credit = Math.max(-MAX_CREDIT_MS, lane.credit - (now - startedAt));
+    const workedMs = now - Math.max(startedAt, lane.chargedUntil);
+    lane.credit = Math.max(-MAX_CREDIT_MS, lane.credit - workedMs);
+    lane.chargedUntil = now;
     if (lane.credit > MAX_CREDIT_MS / 2) {
       const other = this.quiet.find(({ key }) => key !== lane.key);
       this.quiet = [{ key: lane.key, at: now }, ...(other ? [other] : [])];

@@ -28,8 +28,8 @@ test('a lane on its own runs at full speed, in a quarter of the slots', async ()
   expect(progress.done).toBe(400);
 });
 
-test('beside a quiet lane, a flood is held to its share and still finishes', async () => {
-  const queue = new FairQueue({ slots: 1, share: 0.25 });
+test.each([1, 8])('beside a quiet lane, a flood in %i slots rests but finishes', async slots => {
+  const queue = new FairQueue({ slots, share: 0.25 });
   const progress = flood(queue, 1000);
   const seconds = async (count: number) => {
     for (let tick = 0; tick < count * 10; tick += 1) {
@@ -40,7 +40,7 @@ test('beside a quiet lane, a flood is held to its share and still finishes', asy
   await seconds(2);
   const before = progress.done;
   await seconds(4);
-  expect((progress.done - before) * 10).toBeCloseTo(1000, -2);
+  expect((progress.done - before) * 10).toBeCloseTo(1000 * Math.ceil(slots / 4), -2);
   await vi.advanceTimersByTimeAsync(20_000);
   expect(progress.done).toBe(1000);
 });

@@ -4,7 +4,10 @@ import { openTestEngine } from '../support';
 
 const engine = await openTestEngine(undefined, 1);
 const connection = await engine.connect();
-afterAll(() => (connection.release(), engine.close()));
+afterAll(() => {
+  connection.release();
+  return engine.close();
+});
 
 test('each statement of a trip gets its own rows, the first time and again', async () => {
   const series = prepared('select n, null::text as nothing from generate_series(1, $1::int) n');
