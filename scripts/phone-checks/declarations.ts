@@ -15,7 +15,12 @@ const NEEDS: Record<string, Partial<Record<Platform, string[]>>> = {
   },
   '@react-native-community/geolocation': {
     android: ['ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION'],
-    ios: ['NSLocationWhenInUseUsageDescription', 'UIBackgroundModes'],
+    // App Store Connect wants a key for each request that is linked in, even if it is never made.
+    ios: [
+      'NSLocationWhenInUseUsageDescription',
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
+      'UIBackgroundModes',
+    ],
   },
   '@react-native-community/netinfo': {
     android: ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE'],
@@ -29,6 +34,7 @@ const NEEDS: Record<string, Partial<Record<Platform, string[]>>> = {
   },
   'react-native-permissions': { ios: ['NSLocationTemporaryUsageDescriptionDictionary'] },
   'react-native-sensors': { ios: ['NSMotionUsageDescription'] },
+  'react-native-share': { ios: ['NSPhotoLibraryUsageDescription'] },
   'react-native-tcp-socket': {
     android: ['INTERNET', 'CHANGE_NETWORK_STATE'],
     ios: ['NSLocalNetworkUsageDescription'],
