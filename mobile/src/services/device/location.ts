@@ -9,7 +9,6 @@ export type { Fix } from './types';
 
 export const FIX_DEADLINE_MS = 30_000;
 const LIVE_INTERVAL_MS = 1000;
-const LAST_KNOWN_KEY = 'location.lastKnown';
 const REMEMBER_EVERY_MS = 60_000;
 
 export interface FixRequest {
@@ -27,6 +26,7 @@ export type FixResult =
 
 const listeners = new Set<PositionWatch>();
 let stopWatch: Unsubscribe | null = null;
+let lastKnownKey = 'location.lastKnown';
 let latest: Fix | null = null;
 let rememberedAt = 0;
 
@@ -34,7 +34,7 @@ function remember(fix: Fix): void {
   latest = fix;
   if (Math.abs(fix.at - rememberedAt) >= REMEMBER_EVERY_MS) {
     rememberedAt = fix.at;
-    keyValue.set(LAST_KNOWN_KEY, JSON.stringify(fix)).catch(() => {
+    keyValue.set(lastKnownKey, JSON.stringify(fix)).catch(() => {
       // A full disk must not cost the fix itself; the next one tries again.
       rememberedAt = 0;
     });
@@ -118,8 +118,15 @@ export const location = {
       : { outcome: 'no_permission', permission };
   },
 
+  /** Each account has its own last position, so that nobody sees where the last person was. */
+  rememberFor(accountKey: string): void {
+    lastKnownKey = `location.lastKnown/${accountKey}`;
+    latest = null;
+    rememberedAt = 0;
+  },
+
   async lastKnown(): Promise<Fix | null> {
-    return latest ?? JSON.parse((await keyValue.get(LAST_KNOWN_KEY)) ?? 'null');
+    return latest ?? JSON.parse((await keyValue.get(lastKnownKey)) ?? 'null');
   },
 
   /** Fixes may come faster than `intervalMs`; the listener throttles. Never asks for permission. */

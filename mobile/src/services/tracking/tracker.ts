@@ -1,7 +1,8 @@
 import type { Account } from '@workforce/domain';
 import { onForeground } from '../device/appState';
+import { location } from '../device/location';
 import { selectOpenSession } from '../outbox';
-import { whileSignedIn } from '../session';
+import { accountKey, whileSignedIn } from '../session';
 import { getStore, watchState } from '../state';
 import { followServerClock } from './dutyClock';
 import { Shift, msToLimit } from './Shift';
@@ -30,6 +31,7 @@ export function resumeTracking(): void {
 export function startTracking(): () => void {
   const stopClock = followServerClock();
   const stopAccounts = whileSignedIn(account => {
+    location.rememberFor(accountKey(account));
     if (!selectOpenSession(getStore().getState())) {
       // An alarm may be left from a session that ended while the app was closed.
       withdrawWarnings().catch(console.warn);

@@ -4,6 +4,7 @@ import { anAccount, phone, testApp } from '../../../test/app';
 import { scriptDuty } from '../../../test/dutyServer';
 import { createAppStore } from '../../app/store';
 import { http } from '../api';
+import { location } from '../device/location';
 import { queueWork, selectOpenSession } from '../outbox';
 import { startAlertDelivery } from '../push';
 import { signIn, signOut } from '../session';
@@ -243,4 +244,16 @@ it.each([3, -3])('pings up to the true limit when the server is %i hours ahead',
   expect(phone.notifee.displayed().map(({ at }) => minutesIn(at))).toEqual([105]);
   await pass(60, MINUTE_MS);
   expect(pingMinutes()).toEqual(everyFive(hours * 60 + 5, hours * 60 + 115));
+});
+
+it('does not show the next person where the last one was', async () => {
+  await beginShift();
+  await pass(6);
+  expect(await location.lastKnown()).toMatchObject(office);
+
+  await signOut();
+  testApp(anAccount());
+  await signIn({ identifier: 'other@example.com', password: 'a password' });
+
+  expect(await location.lastKnown()).toBeNull();
 });
