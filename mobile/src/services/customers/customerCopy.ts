@@ -33,6 +33,8 @@ export interface CopySources {
 
 export interface CopyState {
   directory: Directory;
+  /** Amounts due by customer, from receipts that are newer than the directory. */
+  receipted: ReadonlyMap<string, number>;
   /** The feed has been read to its end at least once. */
   whole: boolean;
   /** Why the last refresh failed. */
@@ -45,6 +47,7 @@ export class CustomerCopy {
   private directory: Directory;
   private since: string | undefined;
   private whole = false;
+  private receipted: ReadonlyMap<string, number> = new Map();
   private readonly unsaved = new Set<number>();
   private running: Promise<void>;
   private next: Promise<void> | null = null;
@@ -65,9 +68,16 @@ export class CustomerCopy {
     return this.next;
   }
 
+  /** Stands until a later pass has read the feed to its end: the signal may drop before that. */
+  noteReceipt(customerId: string, dueMinor: number): void {
+    this.receipted = new Map(this.receipted).set(customerId, dueMinor);
+    this.publish();
+  }
+
   private publish(error: unknown = null): void {
     if (!this.sources.signal.aborted) {
-      this.sources.onChange({ directory: this.directory, whole: this.whole, error });
+      const { directory, receipted, whole } = this;
+      this.sources.onChange({ directory, receipted, whole, error });
     }
   }
 
@@ -94,6 +104,7 @@ export class CustomerCopy {
 
   private async pull(): Promise<void> {
     const { fetchChanges, organisation, signal, storage } = this.sources;
+    const { receipted } = this;
     for (let more = true; more && !signal.aborted;) {
       const page = await fetchChanges(this.since);
       if (page.restarted || this.since === undefined) {
@@ -107,6 +118,9 @@ export class CustomerCopy {
       const moved = page.since !== this.since || !this.whole;
       this.since = page.since;
       this.whole ||= !more;
+      if (!more && this.receipted === receipted) {
+        this.receipted = new Map();
+      }
       this.publish();
       if (moved) {
         // On a full phone the copy lives in memory, and the next change tries the disk again.

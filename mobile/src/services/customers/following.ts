@@ -1,8 +1,9 @@
 import { type Account, customerFeedSchema } from '@workforce/domain';
 import { request } from '../api';
 import { onForeground } from '../device/appState';
+import { selectActions } from '../outbox';
 import { whileSignedIn } from '../session';
-import { type RootState, requireScope, watchState } from '../state';
+import { type AccountScope, requireScope, watchState } from '../state';
 import { accountStorage } from '../storage';
 import { CustomerCopy, FEED_PAGE_SIZE, type CopyState } from './customerCopy';
 
@@ -27,9 +28,24 @@ export async function refreshCustomers(): Promise<void> {
   await copy?.refresh();
 }
 
-/** A payment that reaches the server changes a balance. */
-const unsentPayments = ({ outbox }: RootState): number =>
-  outbox.items.filter(item => item.kind === 'collection').length;
+/** A receipt means a new balance, and a rejection some other change to the customer. */
+function followPayments(scope: AccountScope): () => void {
+  let waiting = new Set<string>();
+  return watchState(selectActions, actions => {
+    const before = waiting;
+    waiting = new Set(
+      actions.filter(item => item.kind === 'collection' && !item.rejection).map(item => item.id),
+    );
+    const answered = [...before].filter(id => !waiting.has(id));
+    for (const id of answered) {
+      const receipt = scope.getState().copy.tables.collection[id]?.record;
+      if (receipt) {
+        copy?.noteReceipt(receipt.customerId, receipt.remainingDueMinor);
+      }
+      refreshCustomers();
+    }
+  });
+}
 
 function follow(account: Account): () => void {
   const scope = requireScope();
@@ -51,7 +67,7 @@ function follow(account: Account): () => void {
   });
   const stops = [
     watchState(({ link }) => link.recoveries, refreshCustomers),
-    watchState(unsentPayments, refreshCustomers),
+    followPayments(scope),
     onForeground(refreshCustomers),
   ];
   return () => {

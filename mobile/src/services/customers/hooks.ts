@@ -5,6 +5,11 @@ import { keepCustomersFresh, readCopyState, watchCopyState } from './following';
 
 const useCopyState = (): CopyState | null => useSyncExternalStore(watchCopyState, readCopyState);
 
+function withReceipts(customer: Customer, state: CopyState | null): Customer {
+  const balanceDueMinor = state?.receipted.get(customer.id);
+  return balanceDueMinor === undefined ? customer : { ...customer, balanceDueMinor };
+}
+
 /** Call once under the signed-in tree. */
 export function useCustomerCopy(): void {
   useEffect(keepCustomersFresh, []);
@@ -12,7 +17,10 @@ export function useCustomerCopy(): void {
 
 export function useCustomer(id: string | null | undefined): Customer | undefined {
   const state = useCopyState();
-  return useMemo(() => (id ? state?.directory.get(id) : undefined), [id, state]);
+  return useMemo(() => {
+    const customer = id ? state?.directory.get(id) : undefined;
+    return customer && withReceipts(customer, state);
+  }, [id, state]);
 }
 
 export interface CustomerMatches {
@@ -30,7 +38,8 @@ export function useCustomerMatches(text: string): CustomerMatches {
   return useMemo(() => {
     const { directory, whole = false, error = null } = state ?? {};
     const size = directory?.size ?? 0;
-    const items = whole || size > 0 ? directory?.search(text) : undefined;
+    const found = whole || size > 0 ? directory?.search(text) : undefined;
+    const items = found?.map(customer => withReceipts(customer, state));
     return { items, size, whole, error: whole ? null : error };
   }, [state, text]);
 }
