@@ -34,7 +34,7 @@ export const locationTaskSchema = z.object({
   mocked: z.boolean(),
   /** Of the last capture or skip: whether it was queued, and when it reached the server. */
   recordedOffline: z.boolean(),
-  receivedAt: instantSchema.nullable(),
+  receivedAt: instantSchema.nullish(),
   /** The last skip, kept after the task returns so that the next person can read it. */
   skippedBy: idSchema.nullable(),
   skippedByName: z.string().nullable(),
