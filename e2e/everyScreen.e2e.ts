@@ -45,6 +45,8 @@ async function inspect(device: Device, name: string) {
   const problems = [];
   for (const size of sizes) {
     await device.page.setViewportSize(size);
+    // Plots measure their box, then draw.
+    await device.page.waitForTimeout(150);
     await device.screenshot(`${size.width}-${name}`);
     const found = [...(await overflowing(device)), ...(await device.accessibilityProblems())];
     problems.push(...found.map(problem => `${name} at ${size.width}: ${problem}`));

@@ -16,7 +16,12 @@ declare global {
 }
 
 export const collectionsScreens: ScreenEntry[] = [
-  { name: 'Collections', path: 'collections', title: 'Collections', component: CollectionsScreen },
+  {
+    name: 'Collections',
+    path: 'collections',
+    title: 'My collections',
+    component: CollectionsScreen,
+  },
   {
     name: 'CollectPayment',
     path: 'collect',
@@ -27,7 +32,7 @@ export const collectionsScreens: ScreenEntry[] = [
   {
     name: 'CollectionsReview',
     path: 'collections/review',
-    title: 'All collections',
+    title: 'Review collections',
     component: CollectionsReviewScreen,
     access: 'manager',
   },

@@ -1,6 +1,6 @@
 import type { NotificationTarget, StaffNotification } from '@workforce/domain';
 import type { ReactElement } from 'react';
-import { AppText, RecordCard, StatusChip, useOrgTime, type IconName } from '../../../shared';
+import { AppText, RecordCard, Row, StatusChip, useOrgTime, type IconName } from '../../../shared';
 import type { Tone } from '../../../theme';
 
 const targetLooks: Record<NotificationTarget, { icon: IconName; tone: Tone }> = {
@@ -26,11 +26,13 @@ export function AlertCard({ alert, onOpen }: Props): ReactElement {
       icon={icon}
       tone={unread ? tone : 'neutral'}
       title={alert.title}
-      trailing={unread && <StatusChip label="New" tone="accent" />}
       onPress={() => onOpen(alert)}
     >
       <AppText tone={unread ? 'ink' : 'muted'}>{alert.body}</AppText>
-      <AppText variant="meta">{dayAndTime(alert.createdAt)}</AppText>
+      <Row spread wrap>
+        <AppText variant="meta">{dayAndTime(alert.createdAt)}</AppText>
+        {unread && <StatusChip label="New" tone="accent" />}
+      </Row>
     </RecordCard>
   );
 }

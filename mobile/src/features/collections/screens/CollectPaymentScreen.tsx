@@ -24,15 +24,19 @@ export function CollectPaymentScreen(): ReactElement {
     useCollectPayment();
   return (
     <Screen footer={<ActionButton label="Continue" onPress={review} />}>
-      <CustomerField control={control} name="customerId" />
-      {customer && (
-        <Panel>
-          <AppText variant="meta">
-            {[customer.accountNo, customer.phone, customer.addressText].filter(Boolean).join(' · ')}
-          </AppText>
-          <Fact label="Due" value={moneyText(dueMinor, organisation)} />
-        </Panel>
-      )}
+      <Panel>
+        <CustomerField control={control} name="customerId" />
+        {customer && (
+          <>
+            <AppText variant="meta">
+              {[customer.accountNo, customer.phone, customer.addressText]
+                .filter(Boolean)
+                .join(' · ')}
+            </AppText>
+            <Fact label="Due" value={moneyText(dueMinor, organisation)} />
+          </>
+        )}
+      </Panel>
       {customer?.active === false && (
         <Notice
           tone="warning"
@@ -40,22 +44,24 @@ export function CollectPaymentScreen(): ReactElement {
           message="The payment will be rejected unless a manager makes them active again."
         />
       )}
-      <TextField
-        control={control}
-        name="amountMinor"
-        label={`Amount (${organisation.currency})`}
-        inputMode="decimal"
-        autoComplete="off"
-        onSubmitEditing={review}
-      />
-      <PillField control={control} name="method" label="Method" options={METHODS} />
-      <TextField
-        control={control}
-        name="note"
-        label="Note"
-        hint="Optional. Printed on the receipt."
-        multiline
-      />
+      <Panel>
+        <TextField
+          control={control}
+          name="amountMinor"
+          label={`Amount (${organisation.currency})`}
+          inputMode="decimal"
+          autoComplete="off"
+          onSubmitEditing={review}
+        />
+        <PillField control={control} name="method" label="Method" options={METHODS} />
+        <TextField
+          control={control}
+          name="note"
+          label="Note"
+          hint="Optional. Printed on the receipt."
+          multiline
+        />
+      </Panel>
       {payment && customer && (
         <ConfirmPayment
           payment={payment}

@@ -20,9 +20,11 @@ export function sessionLook(session: DutySession): SessionLook {
 }
 
 /** `10:00 PM – 6:00 AM next day` */
-export function spanText(from: string, to: string | null, { time, dayKey }: OrgTime): string {
+export function spanText(from: string, to: string | null, clock: OrgTime): string {
+  // A narrow row must not part a time from its AM or PM.
+  const time = (at: string): string => clock.time(at).replace(' ', '\u00a0');
   if (to === null) {
     return `Since ${time(from)}`;
   }
-  return `${time(from)} – ${time(to)}${dayKey(from) === dayKey(to) ? '' : ' next day'}`;
+  return `${time(from)} – ${time(to)}${clock.dayKey(from) === clock.dayKey(to) ? '' : ' next day'}`;
 }

@@ -78,7 +78,10 @@ export function DutyHistoryScreen(): ReactElement {
                     label: 'Total on duty',
                     value: totalMs === undefined ? undefined : durationText(totalMs),
                   },
-                  { label: 'Days worked', value: totalMs === undefined ? undefined : days.length },
+                  {
+                    label: days.length === 1 ? 'Day worked' : 'Days worked',
+                    value: totalMs === undefined ? undefined : days.length,
+                  },
                 ]}
               />
             )}

@@ -27,6 +27,7 @@ export function useHome(): Home {
   const unread = useUnreadAlerts();
   const { navigate } = useAppNavigation();
   const openTab = useOpenTab();
+  const manages = isManager(account.user.role);
 
   const everyone: Shortcut[] = [
     {
@@ -42,7 +43,7 @@ export function useHome(): Home {
       onPress: () => navigate('TicketNew'),
     },
   ];
-  const byRole: Shortcut[] = isManager(account.user.role)
+  const byRole: Shortcut[] = manages
     ? [
         {
           label: 'Team board',
@@ -73,11 +74,16 @@ export function useHome(): Home {
     unread,
     counts: [
       {
-        label: 'Open tickets',
+        // A manager's tabs open on the whole team, while these count their own.
+        label: manages ? 'My open tickets' : 'Open tickets',
         value: summary.data?.openTickets,
         onPress: () => openTab('Tickets'),
       },
-      { label: 'Visits today', value: summary.data?.visitsToday, onPress: () => openTab('Visits') },
+      {
+        label: manages ? 'My visits today' : 'Visits today',
+        value: summary.data?.visitsToday,
+        onPress: () => openTab('Visits'),
+      },
       {
         label: 'Missing locations',
         value: summary.data?.pendingTasks,

@@ -64,6 +64,8 @@ export function LocationsScreen(): ReactElement {
               onPress={() => setCustomerId(undefined)}
             />
           )}
+          <WaitingLine />
+          <DataAgeLine of={list} />
         </>
       }
     >
@@ -75,12 +77,6 @@ export function LocationsScreen(): ReactElement {
         loadingMore={list.loadingMore}
         keyOf={task => task.id}
         renderItem={task => <TaskCard task={task} />}
-        header={
-          <>
-            <WaitingLine />
-            <DataAgeLine of={list} />
-          </>
-        }
         empty={whenEmpty()}
       />
       {finding && (

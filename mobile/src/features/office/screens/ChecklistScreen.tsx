@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActionButton, AppText, Column, IconAction, Panel, Row, TextField } from '../../../shared';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AppText, IconAction, Panel, Row, TextField } from '../../../shared';
+import { space } from '../../../theme';
 import { FormScreen } from '../components/FormScreen';
 import { useChecklistForm } from '../hooks/useChecklistForm';
 
@@ -14,26 +15,26 @@ export function ChecklistScreen(): ReactElement {
       </AppText>
       <Panel>
         {fields.map(({ id }, place) => (
-          <Row key={id} gap="xs" style={styles.step}>
-            <Column grow>
-              <TextField
-                control={form.control}
-                name={`steps.${place}.label`}
-                label={`Step ${place + 1}`}
+          <View key={id} style={styles.step}>
+            <TextField
+              control={form.control}
+              name={`steps.${place}.label`}
+              label={`Step ${place + 1}`}
+            />
+            <Row style={styles.actions}>
+              <IconAction
+                icon="arrow-up"
+                label={`Move step ${place + 1} up`}
+                disabled={place === 0}
+                onPress={() => move(place, place - 1)}
               />
-            </Column>
-            <IconAction
-              icon="arrow-up"
-              label={`Move step ${place + 1} up`}
-              disabled={place === 0}
-              onPress={() => move(place, place - 1)}
-            />
-            <IconAction
-              icon="close"
-              label={`Remove step ${place + 1}`}
-              onPress={() => remove(place)}
-            />
-          </Row>
+              <IconAction
+                icon="close"
+                label={`Remove step ${place + 1}`}
+                onPress={() => remove(place)}
+              />
+            </Row>
+          </View>
         ))}
         <ActionButton
           kind="tinted"
@@ -47,4 +48,8 @@ export function ChecklistScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ step: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  // The buttons share the label's line, so that the step has the card's whole width.
+  step: { paddingTop: space.xxl },
+  actions: { position: 'absolute', top: 0, right: -space.md, gap: 0 },
+});

@@ -34,9 +34,7 @@ export function CustomersScreen(): ReactElement {
       footer={
         <Row wrap>
           <ActionButton
-            grow
             kind="outline"
-            icon="file-upload-outline"
             label="Import"
             onPress={() => navigation.navigate('OfficeImport')}
           />

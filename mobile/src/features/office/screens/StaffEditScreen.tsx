@@ -74,8 +74,8 @@ function StaffForm({ user }: { user?: User }): ReactElement {
           <SwitchField
             control={control}
             name="fenceExempt"
-            label="Exempt from the geofence"
-            hint="Leaving the area never stops their duty"
+            label="Exempt from the work area"
+            hint="Leaving it never stops their duty"
           />
         </Column>
       </Panel>

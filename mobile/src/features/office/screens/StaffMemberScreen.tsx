@@ -51,7 +51,7 @@ function Member({ user }: { user: User }): ReactElement {
             <AppText variant="subtitle">{name}</AppText>
             <AppText variant="meta">{postText(user)}</AppText>
             <AppText variant="meta" selectable>
-              {[phone, email].filter(Boolean).join(' · ')}
+              {[phone, email].filter(Boolean).join('\n')}
             </AppText>
             {!active && (
               <Row>

@@ -2,7 +2,8 @@ import { isManager } from '@workforce/domain';
 import type { ReactElement } from 'react';
 import { useVisits } from '../../../services/records';
 import { useAccount } from '../../../services/session';
-import { ListRow, RowGroup, StatusChip, useAppNavigation, useOrgTime } from '../../../shared';
+import { ListRow, RowGroup, statusLooks, useAppNavigation, useOrgTime } from '../../../shared';
+import { visitIcons } from '../looks';
 
 interface Props {
   ticketId: string;
@@ -23,9 +24,10 @@ export function TicketVisits({ ticketId, needsWork }: Props): ReactElement | nul
       {items.map(visit => (
         <ListRow
           key={visit.id}
-          title={`Visit · ${dayAndTime(visit.scheduledAt)}`}
-          meta={visit.technicianName}
-          trailing={<StatusChip status={visit.status} />}
+          icon={visitIcons[visit.status]}
+          tone={statusLooks[visit.status].tone}
+          title={`Visit: ${statusLooks[visit.status].label.toLowerCase()}`}
+          meta={`${dayAndTime(visit.scheduledAt)} · ${visit.technicianName}`}
           onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
         />
       ))}

@@ -54,6 +54,7 @@ function VisitForm({ ticketNumber, ...origin }: Props): ReactElement {
         <DateTimeField control={control} name="scheduledAt" label="When" />
         <TextField
           multiline
+          numberOfLines={6}
           control={control}
           name="steps"
           label="Checklist"
