@@ -9,14 +9,18 @@ function emitPage(compiler) {
   compiler.hooks.thisCompilation.tap('emitPage', compilation => {
     const stage = webpack.Compilation.PROCESS_ASSETS_STAGE_SUMMARIZE;
     compilation.hooks.processAssets.tap({ name: 'emitPage', stage }, () => {
-      const read = name => readFileSync(here('public', name), 'utf8');
+      const read = name => readFileSync(here('public', name));
       const emit = (name, text) => compilation.emitAsset(name, new webpack.sources.RawSource(text));
       const scripts = compilation.entrypoints
         .get('main')
         .getFiles()
         .map(file => `<script defer src="/app/${file}"></script>`);
-      emit('index.html', read('index.html').replace('</head>', `${scripts.join('')}</head>`));
-      emit('favicon.svg', read('favicon.svg'));
+      emit(
+        'index.html',
+        String(read('index.html')).replace('</head>', `${scripts.join('')}</head>`),
+      );
+      // Not an SVG, which Chromium would draw again on the page's thread at every change of screen.
+      emit('favicon.png', read('favicon.png'));
     });
   });
 }

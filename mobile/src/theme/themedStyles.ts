@@ -1,8 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { darkPalette, lightPalette, type Palette } from './palette';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { lightPalette, type Palette } from './palette';
+
+/** One subscription to the phone's colour scheme serves every text and icon. */
+export const PaletteContext = createContext<Palette>(lightPalette);
 
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? darkPalette : lightPalette;
+  return useContext(PaletteContext);
 }
 
 /** Makes a hook that returns a style sheet for the current palette, built once for each. */

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScreenPlaceContext, useAppNavigation, type ScreenEntry } from '../../shared';
 import { CrashBoundary } from './CrashBoundary';
+import { ScreenStore } from './ScreenStore';
 
 interface Props {
   entry: ScreenEntry;
@@ -21,7 +22,9 @@ export function ScreenHost({ entry, aboveTabs }: Props): ReactElement {
   return (
     <ScreenPlaceContext value={place}>
       <CrashBoundary>
-        <entry.component />
+        <ScreenStore>
+          <entry.component />
+        </ScreenStore>
       </CrashBoundary>
     </ScreenPlaceContext>
   );

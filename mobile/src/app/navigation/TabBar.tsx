@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, IconTile, Touchable, type IconName, type TabName } from '../../shared';
 import { readableColumn, space, themedStyles } from '../../theme';
@@ -12,35 +12,49 @@ export const tabIcons: Record<TabName, { idle: IconName; active: IconName }> = {
   More: { idle: 'view-grid-outline', active: 'view-grid' },
 };
 
+interface TabProps {
+  name: TabName;
+  active: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const Tab = memo(function OneTab({ name, active, navigation }: TabProps): ReactElement {
+  const styles = useStyles();
+  const icon = tabIcons[name][active ? 'active' : 'idle'];
+  const tone = active ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={active}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      {name === 'Duty' ? (
+        <IconTile icon={icon} size={44} round solid={active} />
+      ) : (
+        <Icon name={icon} size={26} tone={tone} />
+      )}
+      <AppText variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {name}
+      </AppText>
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" aria-label="Main" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
-          const active = index === state.index;
-          const icon = tabIcons[name as TabName][active ? 'active' : 'idle'];
-          const tone = active ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-label={name}
-              aria-selected={active}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              {name === 'Duty' ? (
-                <IconTile icon={icon} size={44} round solid={active} />
-              ) : (
-                <Icon name={icon} size={26} tone={tone} />
-              )}
-              <AppText variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                {name}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name as TabName}
+            active={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typeScale, usePalette, type Palette, type Tone } from '../../theme';
+import { themedStyles, typeScale, type Palette, type Tone } from '../../theme';
 
 export type TextTone = Tone | 'ink' | 'muted' | 'onSolid';
 
@@ -26,13 +26,13 @@ export function AppText({
   style,
   ...rest
 }: Props): ReactElement {
-  const color = colourOf(usePalette(), tone);
+  const inks = useInks();
   return (
     <Text
       {...rest}
       style={[
         styles[variant],
-        { color },
+        inks[tone],
         centred && styles.centred,
         tabular && styles.tabular,
         style,
@@ -40,6 +40,11 @@ export function AppText({
     />
   );
 }
+
+const useInks = themedStyles(palette => {
+  const tones = ['ink', 'muted', 'onSolid', ...Object.keys(palette.tones)] as TextTone[];
+  return Object.fromEntries(tones.map(tone => [tone, { color: colourOf(palette, tone) }]));
+});
 
 const styles = StyleSheet.create({
   ...typeScale,

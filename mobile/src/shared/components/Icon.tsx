@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, usePalette, type Tone } from '../../theme';
 import { colourOf, type TextTone } from './AppText';
@@ -13,10 +13,14 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'muted' }: IconProps): ReactElement {
+export const Icon = memo(function Glyph({
+  name,
+  size = 20,
+  tone = 'muted',
+}: IconProps): ReactElement {
   const color = colourOf(usePalette(), tone);
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />;
-}
+});
 
 interface TileProps {
   icon: IconName;
@@ -26,7 +30,7 @@ interface TileProps {
   solid?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function Tile({
   icon,
   tone = 'accent',
   size = 40,
@@ -45,6 +49,6 @@ export function IconTile({
       <Icon name={icon} size={Math.round(size * 0.55)} tone={solid ? 'onSolid' : tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

@@ -67,7 +67,8 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       refreshControl={refresh && <RefreshControl {...refresh} />}
       keyboardShouldPersistTaps="handled"
-      windowSize={9}
+      initialNumToRender={7}
+      windowSize={5}
       contentContainerStyle={styles.content}
     />
   );

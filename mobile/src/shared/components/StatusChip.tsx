@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, space, usePalette, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -34,7 +34,9 @@ export const statusLooks = {
   urgent: { label: 'Urgent', tone: 'danger', icon: 'alert' },
 } as const satisfies Record<string, StatusLook>;
 
-export function StatusChip(props: StatusLook | { status: keyof typeof statusLooks }): ReactElement {
+export const StatusChip = memo(function Chip(
+  props: StatusLook | { status: keyof typeof statusLooks },
+): ReactElement {
   const { label, tone, icon }: StatusLook = 'status' in props ? statusLooks[props.status] : props;
   const { fill, ink } = usePalette().tones[tone];
   return (
@@ -49,7 +51,7 @@ export function StatusChip(props: StatusLook | { status: keyof typeof statusLook
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

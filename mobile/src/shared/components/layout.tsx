@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, space, themedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -17,7 +17,7 @@ interface FlowProps extends BoxProps {
 
 export function Column({ children, gap = 'md', grow, style }: FlowProps): ReactElement {
   const styles = useStyles();
-  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]}>{children}</View>;
+  return <View style={[gaps[gap], grow && styles.grow, style]}>{children}</View>;
 }
 
 interface RowProps extends FlowProps {
@@ -28,7 +28,7 @@ interface RowProps extends FlowProps {
 export function Row({ children, gap = 'sm', grow, wrap, spread, style }: RowProps): ReactElement {
   const styles = useStyles();
   const flow = [grow && styles.grow, wrap && styles.wrap, spread && styles.spread];
-  return <View style={[styles.row, { gap: space[gap] }, flow, style]}>{children}</View>;
+  return <View style={[styles.row, gaps[gap], flow, style]}>{children}</View>;
 }
 
 interface PanelProps extends BoxProps {
@@ -83,6 +83,10 @@ export function Section({ title, action, children, style }: SectionProps): React
     </Column>
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,15 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useState } from 'react';
 
 /** The time in milliseconds, renewed every `stepMs` while the screen is in front. */
 export function useNow(stepMs: number = 1000): number {
   const [now, setNow] = useState(Date.now);
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (!focused) return undefined;
-    setNow(Date.now());
-    const timer = setInterval(() => setNow(Date.now()), stepMs);
-    return () => clearInterval(timer);
-  }, [focused, stepMs]);
+  useFocusEffect(
+    useCallback(() => {
+      const back = Date.now();
+      // A transition, so that the screen shows before its clocks catch up.
+      startTransition(() => setNow(last => (Math.abs(back - last) < stepMs / 10 ? last : back)));
+      const timer = setInterval(() => setNow(Date.now()), stepMs);
+      return () => clearInterval(timer);
+    }, [stepMs]),
+  );
   return now;
 }

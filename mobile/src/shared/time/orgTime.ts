@@ -1,3 +1,4 @@
+import { DAY_MS } from '@workforce/domain';
 import moment, { type Moment } from 'moment-timezone';
 import { createContext, useContext } from 'react';
 import { ageText } from './durations';
@@ -22,21 +23,26 @@ export interface OrgTime {
   ago: (instant: Instant) => string;
 }
 
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+const dayNumber = (local: Moment): number =>
+  Date.UTC(local.year(), local.month(), local.date()) / DAY_MS;
+
 export function orgTime(zone: string, now: () => number = () => Date.now()): OrgTime {
-  const at = (instant: Instant): Moment => moment.tz(instant, zone);
+  // moment reads a text by trying format after format, which shows on a screen full of times.
+  const at = (instant: Instant): Moment =>
+    moment.tz(
+      typeof instant === 'string' && instant.endsWith('Z') ? Date.parse(instant) : instant,
+      zone,
+    );
   const time = (instant: Instant): string => at(instant).format('h:mm A');
 
   function day(instant: Instant): string {
-    const today = at(now());
-    const far = at(instant).isSame(today, 'year') ? 'ddd D MMM' : 'D MMM YYYY';
-    return at(instant).calendar(today, {
-      sameDay: '[Today]',
-      lastDay: '[Yesterday]',
-      nextDay: '[Tomorrow]',
-      lastWeek: far,
-      nextWeek: far,
-      sameElse: far,
-    });
+    const [today, then] = [at(now()), at(instant)];
+    return (
+      NEAR_DAYS[dayNumber(then) - dayNumber(today)] ??
+      then.format(then.year() === today.year() ? 'ddd D MMM' : 'D MMM YYYY')
+    );
   }
 
   return {

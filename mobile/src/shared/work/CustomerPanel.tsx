@@ -1,5 +1,5 @@
 import { type Customer, pointOf } from '@workforce/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasMapsKey } from '../../config';
 import { callPhone, openAddressInMaps, openInMaps } from '../../services/device/links';
@@ -11,7 +11,11 @@ import { useFeedback } from '../feedback/FeedbackProvider';
 import { PlaceMap, coordinatesText } from '../location';
 
 /** Whom a job is for, and the two things that one does on the way there. */
-export function CustomerPanel({ customer }: { customer: Customer }): ReactElement {
+export const CustomerPanel = memo(function Contact({
+  customer,
+}: {
+  customer: Customer;
+}): ReactElement {
   const { toast } = useFeedback();
   const { id, name, accountNo, phone, addressText } = customer;
   const point = pointOf(customer);
@@ -66,6 +70,6 @@ export function CustomerPanel({ customer }: { customer: Customer }): ReactElemen
       </Row>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({ top: { alignItems: 'flex-start' } });

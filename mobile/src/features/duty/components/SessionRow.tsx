@@ -1,5 +1,5 @@
 import { MARK_LABELS, marksOf, workedMs, type DutySession } from '@workforce/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import type { Shown } from '../../../services/records';
 import { dutyNow } from '../../../services/tracking';
 import {
@@ -18,7 +18,7 @@ interface Props {
   now: number;
 }
 
-export function SessionRow({ session, now }: Props): ReactElement {
+export const SessionRow = memo(function Summary({ session, now }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { label, icon, tone } = sessionLook(session);
   const at = dutyNow(session, now);
@@ -42,4 +42,4 @@ export function SessionRow({ session, now }: Props): ReactElement {
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ShownTicket } from '../../../services/records';
 import {
@@ -20,7 +20,7 @@ interface Props {
   manages: boolean;
 }
 
-export function TicketSummary({ ticket, manages }: Props): ReactElement {
+export const TicketSummary = memo(function Summary({ ticket, manages }: Props): ReactElement {
   const [assigning, setAssigning] = useState(false);
   const { assigneeName } = ticket;
   return (
@@ -58,6 +58,6 @@ export function TicketSummary({ ticket, manages }: Props): ReactElement {
       {assigning && <ReassignSheet ticket={ticket} onClose={() => setAssigning(false)} />}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({ person: { gap: 0 }, assign: { marginRight: -space.md } });

@@ -1,5 +1,5 @@
 import type { TicketEvent } from '@workforce/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, memo, useState } from 'react';
 import { View } from 'react-native';
 import type { Shown, ShownTicket } from '../../../services/records';
 import {
@@ -61,7 +61,7 @@ interface Props {
 }
 
 /** Newest first, so that what was just done is in sight. */
-export function TicketTimeline({ ticket, audit }: Props): ReactElement {
+export const TicketTimeline = memo(function Timeline({ ticket, audit }: Props): ReactElement {
   const { dayAndTime } = useOrgTime();
   const [count, setCount] = useState(EVENTS_PER_TAP);
   return (
@@ -93,4 +93,4 @@ export function TicketTimeline({ ticket, audit }: Props): ReactElement {
       </Panel>
     </Section>
   );
-}
+});

@@ -5,7 +5,7 @@ import {
   type TicketStatus,
   isManager,
 } from '@workforce/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Freshness } from '../../../services/api';
 import { type Shown, type TicketFilter, useTickets } from '../../../services/records';
 import { useAccount } from '../../../services/session';
@@ -17,7 +17,7 @@ export interface TicketView {
   priority: Priority | undefined;
 }
 
-interface TicketList {
+export interface TicketList {
   view: TicketView;
   change(changes: Partial<TicketView>): void;
   paging: ListPaging<Shown<Ticket>>;
@@ -39,7 +39,7 @@ export function useTicketList(): TicketList {
   const list = useTickets(filterOf(view));
   return {
     view,
-    change: changes => setView({ ...view, ...changes }),
+    change: useCallback(changes => setView(last => ({ ...last, ...changes })), []),
     paging: useListPaging(list),
     freshness: list,
   };

@@ -1,5 +1,5 @@
 import { TICKET_STATUSES } from '@workforce/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, memo, useState } from 'react';
 import {
   ActionButton,
   ChoiceSheet,
@@ -13,7 +13,7 @@ import {
 } from '../../../shared';
 import { DataAgeLine, WaitingLine } from '../../sync';
 import { TicketCard } from '../components/TicketCard';
-import { type TicketView, useTicketList } from '../hooks/useTicketList';
+import { type TicketList, type TicketView, useTicketList } from '../hooks/useTicketList';
 import { priorityOptions } from '../looks';
 
 const scopes = [
@@ -35,6 +35,28 @@ const emptyHints: Record<TicketView['scope'], string> = {
   team: "Your team's tickets appear here.",
   raised: 'Tickets that you raise appear here.',
 };
+
+const Filters = memo(function Choices({
+  view,
+  change,
+}: Pick<TicketList, 'view' | 'change'>): ReactElement {
+  return (
+    <>
+      <SegmentSwitch
+        label="Whose tickets"
+        options={scopes}
+        value={view.scope}
+        onChange={scope => change({ scope })}
+      />
+      <PillFilter
+        label="Status"
+        options={statuses}
+        value={view.status}
+        onChange={status => change({ status })}
+      />
+    </>
+  );
+});
 
 export function TicketsScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -65,18 +87,7 @@ export function TicketsScreen(): ReactElement {
       }
       top={
         <>
-          <SegmentSwitch
-            label="Whose tickets"
-            options={scopes}
-            value={view.scope}
-            onChange={scope => change({ scope })}
-          />
-          <PillFilter
-            label="Status"
-            options={statuses}
-            value={view.status}
-            onChange={status => change({ status })}
-          />
+          <Filters view={view} change={change} />
           <WaitingLine />
           <DataAgeLine of={freshness} />
         </>

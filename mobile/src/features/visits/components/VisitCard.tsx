@@ -1,5 +1,5 @@
 import { isManager } from '@workforce/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { useAccount } from '../../../services/session';
 import {
   AppText,
@@ -18,7 +18,7 @@ interface Props {
   underDay?: boolean;
 }
 
-export function VisitCard({ visit, underDay }: Props): ReactElement {
+export const VisitCard = memo(function Summary({ visit, underDay }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { time, dayAndTime } = useOrgTime();
   const manages = isManager(useAccount().user.role);
@@ -50,4 +50,4 @@ export function VisitCard({ visit, underDay }: Props): ReactElement {
       {facts.length > 0 && <AppText variant="meta">{facts.join(' · ')}</AppText>}
     </RecordCard>
   );
-}
+});

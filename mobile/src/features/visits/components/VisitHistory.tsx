@@ -1,5 +1,5 @@
 import type { Visit, VisitStatus } from '@workforce/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
@@ -49,7 +49,7 @@ function ArrivalFacts({ visit, audit }: Props): ReactElement {
   );
 }
 
-export function VisitHistory({ visit, audit }: Props): ReactElement | null {
+export const VisitHistory = memo(function History({ visit, audit }: Props): ReactElement | null {
   const { dayAndTime } = useOrgTime();
   const candidates: [VisitStatus, string, string | null][] = [
     ['travelling', 'Started travel', visit.travelStartedAt],
@@ -86,4 +86,4 @@ export function VisitHistory({ visit, audit }: Props): ReactElement | null {
       </Panel>
     </Section>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { VisitStatus } from '@workforce/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { AppText, Column, Panel, Row, StepTrack, useOrgTime } from '../../../shared';
 import { type ListedVisit, VisitChips } from './VisitChips';
 
@@ -12,7 +12,13 @@ const stepInHand: Partial<Record<VisitStatus, number>> = {
   completed: steps.length,
 };
 
-export function VisitSummary({ visit, own }: { visit: ListedVisit; own: boolean }): ReactElement {
+export const VisitSummary = memo(function Summary({
+  visit,
+  own,
+}: {
+  visit: ListedVisit;
+  own: boolean;
+}): ReactElement {
   const { dayAndTime } = useOrgTime();
   const current = stepInHand[visit.status];
   return (
@@ -29,4 +35,4 @@ export function VisitSummary({ visit, own }: { visit: ListedVisit; own: boolean 
       {current !== undefined && <StepTrack steps={steps} current={current} />}
     </Panel>
   );
-}
+});
