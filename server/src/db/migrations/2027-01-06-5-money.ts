@@ -63,7 +63,7 @@ ${tenantTable(
   foreign key (org_id, captured_by) references users,
   foreign key (org_id, skipped_by) references users`,
 )}
-create unique index on location_tasks (org_id, customer_id) where status in ('pending', 'skipped');
+create unique index on location_tasks (org_id, customer_id) where status not in ('captured', 'dropped');
 create index on location_tasks (org_id, customer_id) where status = 'captured';
 ${['pending', 'skipped', 'captured'].map(taskListIndexes).join('')}
 `;

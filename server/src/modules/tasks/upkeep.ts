@@ -6,6 +6,7 @@ import { type Job, inEachOrganisation } from '../../jobs';
 /**
  * Gives each of these customers that is active and has no coordinates one open task, and drops
  * the open task of any other. Call it after writing the customers, in the same transaction.
+ * Its condition is the unique index's, put as `not in` so that the planner expects many rows.
  */
 export async function syncLocationTasks(
   tx: Tx,
@@ -18,7 +19,7 @@ export async function syncLocationTasks(
       where id = any(${customerIds}::uuid[])
     ), dropped as (
       update location_tasks set status = 'dropped'
-      where status in ('pending', 'skipped')
+      where status not in ('captured', 'dropped')
         and customer_id = any(array(select id from changed where not missing))
     )
     insert into location_tasks (customer_id, changed_at)

@@ -475,7 +475,7 @@ create index on collections (org_id, collector_id, created_at, id);
     alter table location_tasks enable row level security, force row level security;
     create policy tenant on location_tasks to workforce_tenant using (org_id = (select current_org()));
     grant select, insert, update, delete on location_tasks to workforce_tenant;
-create unique index on location_tasks (org_id, customer_id) where status in ('pending', 'skipped');
+create unique index on location_tasks (org_id, customer_id) where status not in ('captured', 'dropped');
 create index on location_tasks (org_id, customer_id) where status = 'captured';
 
 create index on location_tasks (org_id, changed_at, id) where status = 'pending';
