@@ -1,16 +1,40 @@
 import pg from 'pg';
-import { type Connection, DatabaseUnreachable, type Engine } from './engine';
-import { runPipeline } from './pipeline';
+import { type Connection, DatabaseUnreachable, type Engine, type Rows } from './engine';
+import { Pipeline, type Prepared, type Wire } from './pipeline';
 
 const unreachable = (cause: unknown): DatabaseUnreachable =>
   new DatabaseUnreachable(`PostgreSQL cannot be reached: ${(cause as Error).message}`, { cause });
 
-const explain = (cause: unknown): unknown =>
-  cause instanceof pg.DatabaseError ? cause : unreachable(cause);
+const preparedOn = new WeakMap<pg.PoolClient, Prepared>();
+
+function submit(client: pg.PoolClient, pipeline: Pipeline): Promise<void> {
+  return new Promise((resolve, reject) =>
+    client.query({
+      submit(wire: pg.Connection): void {
+        // Corked, the whole pipeline leaves in one write.
+        wire.stream.cork();
+        pipeline.writeTo(wire as unknown as Wire);
+        wire.stream.uncork();
+      },
+      handleRowDescription: pipeline.accept,
+      handleDataRow: pipeline.accept,
+      handleCommandComplete: pipeline.accept,
+      handleReadyForQuery: () => resolve(),
+      handleError: (cause: unknown) =>
+        reject(cause instanceof pg.DatabaseError ? cause : unreachable(cause)),
+    }),
+  );
+}
 
 function wrap(client: pg.PoolClient): Connection {
+  const prepared: Prepared = preparedOn.get(client) ?? new Map();
+  preparedOn.set(client, prepared);
   return {
-    run: statements => runPipeline(client, statements, explain),
+    async run(statements): Promise<Rows[]> {
+      const pipeline = new Pipeline(statements, prepared);
+      await submit(client, pipeline);
+      return pipeline.results();
+    },
     async script(text): Promise<void> {
       await client.query(text);
     },
