@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { csv, customerRows, workbook } from '../server/test/customers/files';
 import { DHAKA } from '../server/test/support';
@@ -167,6 +168,24 @@ describe.each(['phone', 'desk'] as const)('the back office on a %s', size => {
     await look(device, 'import-done');
     expect((await isp.owner.ok.get('/customers')).items).toMatchObject([
       { accountNo: '007', balanceDueMinor: -30_000 },
+    ]);
+  });
+
+  test('text in an unexpected encoding is shown as it reads, and waits for an answer', async () => {
+    const { isp, device } = await ownerAt('import');
+    const file = iconv.encode('Account,Name\n1,José\n2,Łukasz Wałęsa', 'windows-1250');
+    await chooseFile(device, 'Choose a file', 'customers.csv', file);
+    await device.see(/Row 3 reads "£ukasz Wa³êsa"/);
+    expect(await device.button('Import 2 customers').isDisabled()).toBe(true);
+    await look(device, 'import-encoding');
+    await device.tap(/^Text encoding/);
+    await device.tap('Central European');
+    await device.see(/Row 3 reads "Łukasz Wałęsa"/);
+    await look(device, 'import-encoding-chosen');
+    await device.tap('Import 2 customers');
+    await device.see('Import finished');
+    expect((await isp.owner.ok.get('/customers?search=walesa')).items).toMatchObject([
+      { name: 'Łukasz Wałęsa' },
     ]);
   });
 });

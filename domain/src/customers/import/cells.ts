@@ -13,14 +13,21 @@ export interface SheetRow {
 /** Control characters, and the marks that pasted text brings along. Joiners belong to words. */
 const INVISIBLE = /\p{Cc}|[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|##+)$/;
+/** Excel's plain CSV has a question mark for each letter outside its code page, such as Bengali. */
+const LOST_LETTERS = /(^| )\?\?/;
 const NOTHING = /^(NULL|null|\\N|N\/A|n\/a|NaN|nan|[-–—])$/;
 
 /** Spreadsheets keep 15 digits; the rest is noise from binary fractions. */
 const numberText = (value: number): string => String(Number(value.toPrecision(15)));
 
+const NEEDS_TIDYING = /[^ -~]|^ | $| {2}/;
+
 export function cellText(cell: Cell = ''): string {
-  return typeof cell === 'number'
-    ? numberText(cell)
+  if (typeof cell === 'number') {
+    return numberText(cell);
+  }
+  return !NEEDS_TIDYING.test(cell)
+    ? cell
     : cell.replace(INVISIBLE, ' ').replace(/\s+/g, ' ').trim().normalize('NFC');
 }
 
@@ -43,6 +50,11 @@ export function readText(cell?: Cell): string {
   if (text.includes('\ufffd')) {
     throw new RowFault(
       `${quoted(text)} has characters that cannot be read. Save the file as "CSV UTF-8"`,
+    );
+  }
+  if (LOST_LETTERS.test(text)) {
+    throw new RowFault(
+      `${quoted(text)} lost its letters when the file was saved. Save the original as xlsx or "CSV UTF-8"`,
     );
   }
   return NOTHING.test(text) ? '' : text;

@@ -1,4 +1,5 @@
 export { type Cell, type SheetRow, isEmptyRow } from './cells';
+export { codePageOf } from './codePages';
 export {
   HEADER_SEARCH_ROWS,
   type Header,
@@ -9,4 +10,4 @@ export {
 export { refuseImport } from './refusals';
 export * from './schemas';
 export { ImportSurvey } from './survey';
-export { type ImportEntry, ImportTally } from './tally';
+export { type ImportEntry, ImportTally, type KnownCustomer } from './tally';

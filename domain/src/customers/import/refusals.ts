@@ -1,4 +1,5 @@
 import { Refusal, refuse } from '../../common';
+import type { TextSample } from './schemas';
 
 const unreadable = (message: string): Refusal => new Refusal(422, 'unreadable_file', message);
 const badColumns = (message: string): Refusal => new Refusal(422, 'bad_columns', message);
@@ -21,6 +22,12 @@ export const refuseImport = {
     unreadable('The workbook cannot be read. Save it again as xlsx or CSV'),
   badEncoding: (): Refusal =>
     unreadable('That text encoding is not known. Save the file as "CSV UTF-8"'),
+  unclearEncoding: ({ row, text }: TextSample, encoding: string): Refusal =>
+    new Refusal(
+      422,
+      'unclear_encoding',
+      `The file is not Unicode, and row ${row} reads ${text} in ${encoding}. Save it as "CSV UTF-8", or name its encoding (encoding=${encoding} if that text is right)`,
+    ),
   noSuchSheet: (): Refusal => unreadable('The workbook has no sheet of that name'),
   openQuote: (row: number): Refusal =>
     unreadable(`Row ${row} opens a quotation mark and does not close it`),

@@ -56,6 +56,10 @@ export const importColumnSchema = z.object({
 });
 export type ImportColumn = z.infer<typeof importColumnSchema>;
 
+/** A value in quotation marks, as the file's encoding makes it read. */
+const textSampleSchema = z.object({ row: z.number().int(), text: z.string() });
+export type TextSample = z.infer<typeof textSampleSchema>;
+
 export const importResultSchema = z.object({
   created: z.number().int(),
   /** Rows whose account number was already known, the `unchanged` ones among them. */
@@ -63,6 +67,8 @@ export const importResultSchema = z.object({
   unchanged: z.number().int(),
   /** Known customers whose balance the file replaces with another. */
   balancesReplaced: z.number().int(),
+  /** Known customers whose coordinates, set by staff, stay although the file has others. */
+  locationsKept: z.number().int(),
   skipped: z.number().int(),
   preview: z.array(customerSchema.omit({ id: true, orgId: true })),
   /** Remarks on the whole file, then the first of the skipped rows. */
@@ -74,6 +80,10 @@ export const importResultSchema = z.object({
   decimalMarkUnclear: z.boolean(),
   /** The encoding of a text file that is not Unicode. */
   legacyEncoding: z.string().nullable(),
+  /** The value by which to judge that encoding. */
+  textSample: textSampleSchema.nullable(),
+  /** The text looks wrong in that encoding, so nothing is imported until `encoding` is given. */
+  encodingUnclear: z.boolean(),
   sheet: z.string().nullable(),
   sheets: z.array(z.string()),
 });

@@ -1,10 +1,17 @@
 import type { Currency } from '../../money/amounts';
 import { AmountColumn } from './amounts';
 import { type SheetRow, cellText, codeText, quoted } from './cells';
+import { codePageOf } from './codePages';
 import { isMinorUnitsHeading, mapColumns, meaningOfHeading, placesOf } from './headings';
 import { refuseImport } from './refusals';
 import type { RowRules } from './rows';
-import { COLUMN_ROLES, type ImportColumn, type ImportQuery, MAX_IMPORT_ROWS } from './schemas';
+import {
+  COLUMN_ROLES,
+  type ImportColumn,
+  type ImportQuery,
+  MAX_IMPORT_ROWS,
+  type TextSample,
+} from './schemas';
 
 /** A first look at every row, for what only a whole column can tell. */
 export class ImportSurvey {
@@ -14,19 +21,27 @@ export class ImportSurvey {
   /** Every account number in the file. */
   readonly accounts = new Set<string>();
   rowCount = 0;
-  /** The first imported value outside ASCII, by which a person can judge a guessed encoding. */
-  firstAccented: { row: number; value: string } | undefined;
+  /** The first imported value outside ASCII, by which a person can judge an encoding. */
+  firstAccented: TextSample | undefined;
+  /** The first one that casts doubt on the country's code page. */
+  firstOdd: TextSample | undefined;
 
   private readonly answers: ImportQuery;
+  private readonly oddity: RegExp;
   private narrowest = Infinity;
 
-  constructor(header: SheetRow, answers: ImportQuery, money: Currency) {
+  constructor(
+    header: SheetRow,
+    answers: ImportQuery,
+    organisation: Currency & { country: string },
+  ) {
+    this.oddity = codePageOf(organisation.country).oddity;
     this.answers = answers;
     this.columns = mapColumns(header.cells, answers.columns);
     this.balanceColumn = this.columns.find(column => column.role === 'balance');
     const inMinorUnits = isMinorUnitsHeading(this.balanceColumn?.heading ?? '');
     this.amounts = new AmountColumn(
-      inMinorUnits ? { ...money, currencyDecimals: 0 } : money,
+      inMinorUnits ? { ...organisation, currencyDecimals: 0 } : organisation,
       answers.decimalMark,
     );
   }
@@ -49,10 +64,20 @@ export class ImportSurvey {
       } else if (column.role === 'balance') {
         this.amounts.see(cell);
       }
-      if (!this.firstAccented && column.role !== 'skip' && /[\u0080-\uffff]/.test(String(cell))) {
-        this.firstAccented = { row, value: quoted(cellText(cell)) };
+      if (!this.firstOdd && column.role !== 'skip') {
+        this.seeText(row, String(cell));
       }
     });
+  }
+
+  private seeText(row: number, text: string): void {
+    if (/[\u0080-\uffff]/.test(text)) {
+      this.firstAccented ??= { row, text: quoted(cellText(text)) };
+      const oddAt = text.search(this.oddity);
+      if (oddAt >= 0) {
+        this.firstOdd = { row, text: quoted(cellText(text.slice(Math.max(0, oddAt - 30)))) };
+      }
+    }
   }
 
   rules(): RowRules {

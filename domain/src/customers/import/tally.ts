@@ -13,10 +13,16 @@ export interface ImportEntry {
   given: NewCustomer;
 }
 
+/** A stored customer. Coordinates that did not come from a file were set by staff. */
+export type KnownCustomer = CustomerFields & { placeImported: boolean };
+
 type Counts = Pick<
   ImportResult,
-  'created' | 'updated' | 'unchanged' | 'balancesReplaced' | 'skipped'
+  'created' | 'updated' | 'unchanged' | 'balancesReplaced' | 'locationsKept' | 'skipped'
 >;
+
+const isPlacedByStaff = ({ lat, placeImported }: KnownCustomer): boolean =>
+  lat !== null && !placeImported;
 
 /** Decides what becomes of each row, and keeps count. */
 export class ImportTally {
@@ -25,10 +31,13 @@ export class ImportTally {
     updated: 0,
     unchanged: 0,
     balancesReplaced: 0,
+    locationsKept: 0,
     skipped: 0,
   };
   readonly preview: CustomerFields[] = [];
   readonly problems: ImportProblem[] = [];
+  /** The first row whose coordinates were passed over. */
+  firstLocationKept: number | undefined;
 
   private readonly rules: RowRules;
   private readonly accountsInFile: ReadonlySet<string>;
@@ -60,7 +69,7 @@ export class ImportTally {
    * The customer to write, if there is anything to write. `alike` are the stored customers whose
    * account number is the entry's, but for letter case and leading zeros.
    */
-  settle<Known extends CustomerFields>(
+  settle<Known extends KnownCustomer>(
     { row, given }: ImportEntry,
     alike: readonly Known[],
   ): Array<Known | CustomerFields> {
@@ -73,6 +82,16 @@ export class ImportTally {
       );
     }
     const customer = editCustomer(known ?? BLANK_CUSTOMER, given);
+    if (
+      known &&
+      isPlacedByStaff(known) &&
+      (known.lat !== customer.lat || known.lng !== customer.lng)
+    ) {
+      customer.lat = known.lat;
+      customer.lng = known.lng;
+      this.counts.locationsKept += 1;
+      this.firstLocationKept ??= row;
+    }
     if (this.preview.length < PREVIEW_ROWS) {
       this.preview.push(editCustomer(BLANK_CUSTOMER, customer));
     }

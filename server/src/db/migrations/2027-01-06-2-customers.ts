@@ -19,6 +19,7 @@ ${tenantTable(
   address_text text not null default '',
   lat double precision,
   lng double precision,
+  place_imported boolean not null default false,
   balance_due_minor bigint not null default 0,
   active boolean not null default true,
   search_text text collate "C" not null default '',

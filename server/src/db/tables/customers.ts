@@ -12,6 +12,8 @@ export interface CustomerTables {
     addressText: Generated<string>;
     lat: number | null;
     lng: number | null;
+    /** The coordinates came from a file, so a later file may replace them. */
+    placeImported: Generated<boolean>;
     balanceDueMinor: Generated<number>;
     active: Generated<boolean>;
     /** The search terms, each after a space. */

@@ -38,6 +38,7 @@ export async function saveCustomers(
   tx: Tx,
   customers: readonly SavedCustomer[],
   now: number,
+  source: 'staff' | 'file' = 'staff',
 ): Promise<void> {
   const country = await readCountry(tx);
   const rows = customers.map(customer => ({
@@ -50,13 +51,17 @@ export async function saveCustomers(
       lateral (select id, search_text from customers where id = wanted limit 1) old`.execute(tx);
   await sql`
     insert into customers (id, name, account_no, phone, address_text, lat, lng, balance_due_minor,
-      active, search_text, revision, updated_at)
-    select given.*, (select next_customer_revision()), ${toInstant(now)} from ${asTable(rows)}
+      active, search_text, place_imported, revision, updated_at)
+    select given.*, ${source === 'file'} and lat is not null, (select next_customer_revision()),
+      ${toInstant(now)}
+    from ${asTable(rows)}
     on conflict (org_id, id) do update set name = excluded.name, account_no = excluded.account_no,
       phone = excluded.phone, address_text = excluded.address_text, lat = excluded.lat,
       lng = excluded.lng, balance_due_minor = excluded.balance_due_minor, active = excluded.active,
       search_text = excluded.search_text, revision = excluded.revision,
-      updated_at = excluded.updated_at`
+      updated_at = excluded.updated_at,
+      place_imported = case when (customers.lat, customers.lng) = (excluded.lat, excluded.lng)
+        then customers.place_imported else excluded.place_imported end`
     .execute(tx)
     .catch(accountTaken);
 
@@ -72,7 +77,12 @@ export async function saveCustomers(
     tx,
     reworded.map(({ id, searchText }) => ({ id, terms: fromSearchText(searchText) })),
   );
-  await syncLocationTasks(tx, ids, now);
+  const mayHaveTask = rows.filter(({ id, lat }) => lat === null || oldTexts.has(id));
+  await syncLocationTasks(
+    tx,
+    mayHaveTask.map(({ id }) => id),
+    now,
+  );
 }
 
 export async function addCustomer(tx: Tx, fields: NewCustomer, now: number): Promise<Customer> {

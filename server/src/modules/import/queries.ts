@@ -1,28 +1,30 @@
-import type { ImportProgress } from '@workforce/domain';
+import type { ImportProgress, KnownCustomer } from '@workforce/domain';
 import { sql } from 'kysely';
 import type { Tx } from '../../db';
 import { CUSTOMER_COLUMNS, type SavedCustomer } from '../customers';
+
+type StoredCustomer = SavedCustomer & KnownCustomer;
 
 /** For each account number, the customers who have it but for letter case and leading zeros. */
 export async function findAlike(
   tx: Tx,
   accountNos: readonly string[],
   lock: boolean,
-): Promise<SavedCustomer[][]> {
+): Promise<StoredCustomer[][]> {
   const columns = CUSTOMER_COLUMNS.filter(column => column !== 'orgId').map(column =>
     sql.ref(column),
   );
-  const { rows } = await sql<SavedCustomer & { place: number }>`
+  const { rows } = await sql<StoredCustomer & { place: number }>`
     with wanted as materialized (
       select place, lower(ltrim(account collate "C", '0')) as key
       from unnest(${accountNos}::text[]) with ordinality given (account, place))
     select wanted.place, customer.* from wanted, lateral (
-      select ${sql.join(columns)} from customers
+      select ${sql.join(columns)}, place_imported from customers
       where account_key = wanted.key and account_no <> ''
       order by account_no offset 0 ${sql.raw(lock ? 'for no key update' : '')}) customer`.execute(
     tx,
   );
-  const alike = accountNos.map((): SavedCustomer[] => []);
+  const alike = accountNos.map((): StoredCustomer[] => []);
   for (const { place, ...customer } of rows) {
     alike[place - 1]!.push(customer);
   }

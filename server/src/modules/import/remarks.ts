@@ -1,10 +1,10 @@
-import type { ImportProblem, ImportQuery, ImportSurvey } from '@workforce/domain';
+import type { ImportProblem, ImportSurvey, ImportTally } from '@workforce/domain';
 import type { Table } from './table';
 
 /** Whatever was guessed or left out for the file as a whole. */
-export function remarksOn(table: Table, survey: ImportSurvey, query: ImportQuery): ImportProblem[] {
-  const { header, legacyEncoding, name, passedOver } = table;
-  const { balanceColumn, firstAccented } = survey;
+export function remarksOn(table: Table, survey: ImportSurvey, tally: ImportTally): ImportProblem[] {
+  const { header, name, passedOver } = table;
+  const { balanceColumn } = survey;
   const remarks: ImportProblem[] = [];
   const remark = (message: string, row: number = header.row): number =>
     remarks.push({ row, message });
@@ -25,10 +25,11 @@ export function remarksOn(table: Table, survey: ImportSurvey, query: ImportQuery
       `Balances are left out until you say whether "${balanceColumn.heading}" is what the customer owes (balance=owed) or has on deposit (balance=deposit)`,
     );
   }
-  if (legacyEncoding && firstAccented && !query.encoding) {
+  if (tally.firstLocationKept !== undefined) {
+    const others = tally.counts.locationsKept - 1;
     remark(
-      `The file is not Unicode and was read as ${legacyEncoding}. If ${firstAccented.value} is spelt wrongly, choose another encoding or save the file as "CSV UTF-8"`,
-      firstAccented.row,
+      `The coordinates in this row${others > 0 ? ` and ${others} more` : ''} are left out, as your staff have captured or entered others. To change those, edit the customer`,
+      tally.firstLocationKept,
     );
   }
   return remarks;

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
   type ImportEntry,
+  type ImportProblem,
   type ImportQuery,
   type ImportResult,
   ImportSurvey,
   ImportTally,
+  type Refusal,
   type SheetRow,
   columnsFault,
   refuseImport,
@@ -53,6 +55,7 @@ async function settleSlice(
       tx,
       changed.map(customer => ({ id: randomUUID(), ...customer })),
       now,
+      'file',
     );
   }
 }
@@ -84,31 +87,50 @@ async function settleRows(
  */
 export async function importCustomers(bytes: Buffer, run: Run): Promise<ImportResult> {
   const { gate, query } = run;
-  const table = await openTable(bytes, query);
-  const survey = new ImportSurvey(table.header, query, await gate.transaction(readOrganisation));
+  const organisation = await gate.transaction(readOrganisation);
+  const table = await openTable(bytes, query, organisation.country);
+  const survey = new ImportSurvey(table.header, query, organisation);
   for await (const row of table.rows()) {
     survey.see(row);
   }
   const rules = survey.rules();
   const tally = new ImportTally(rules, survey.accounts);
-  const remarks = remarksOn(table, survey, query);
 
+  const { legacyEncoding } = table;
+  const odd = legacyEncoding && !query.encoding ? survey.firstOdd : undefined;
   const fault = columnsFault(survey.columns);
+  const obstacles: ImportProblem[] = [];
+
+  /** A preview lists what the import itself is refused for. */
+  function object(row: number, refusal: Refusal): void {
+    if (!query.dryRun) {
+      throw refusal;
+    }
+    obstacles.push({ row, message: refusal.message });
+  }
+
+  if (legacyEncoding && odd) {
+    object(odd.row, refuseImport.unclearEncoding(odd, legacyEncoding));
+  }
   if (fault === undefined) {
     await settleRows(table, survey.rowCount, tally, run);
-  } else if (query.dryRun) {
-    remarks.unshift({ row: table.header.row, message: fault });
   } else {
-    throw refuseImport.columns(fault);
+    object(table.header.row, refuseImport.columns(fault));
   }
   return {
     ...tally.counts,
     preview: tally.preview,
-    problems: [...remarks, ...tally.problems.sort((one, other) => one.row - other.row)],
+    problems: [
+      ...obstacles,
+      ...remarksOn(table, survey, tally),
+      ...tally.problems.sort((one, other) => one.row - other.row),
+    ],
     columns: survey.columns,
     balance: rules.balance ?? null,
     decimalMarkUnclear: survey.amounts.isUnclear,
-    legacyEncoding: table.legacyEncoding,
+    legacyEncoding,
+    textSample: survey.firstOdd ?? survey.firstAccented ?? null,
+    encodingUnclear: odd !== undefined,
     sheet: table.name,
     sheets: table.sheets,
   };

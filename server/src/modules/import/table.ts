@@ -4,6 +4,7 @@ import {
   type ImportQuery,
   Refusal,
   type SheetRow,
+  codePageOf,
   findHeader,
   refuseImport,
 } from '@workforce/domain';
@@ -53,11 +54,17 @@ async function* rowsBelow(header: Header, sheet: Sheet): AsyncGenerator<SheetRow
 }
 
 /** Reads the file by whichever separator, or from whichever sheet, shows the best headings. */
-export async function openTable(bytes: Buffer, query: ImportQuery): Promise<Table> {
+export async function openTable(
+  bytes: Buffer,
+  query: ImportQuery,
+  country: string,
+): Promise<Table> {
   if (bytes.length === 0) {
     throw refuseImport.empty();
   }
-  const all = isWorkbook(bytes) ? await workbookSheets(bytes) : textSheets(bytes, query.encoding);
+  const all = isWorkbook(bytes)
+    ? await workbookSheets(bytes)
+    : textSheets(bytes, codePageOf(country).encoding, query.encoding);
   const sheets = all.flatMap(({ name }) => name ?? []);
   if (query.sheet !== undefined && !sheets.includes(query.sheet)) {
     throw refuseImport.noSuchSheet();

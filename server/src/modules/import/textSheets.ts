@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { Readable, pipeline } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type SheetRow, isEmptyRow, refuseImport } from '@workforce/domain';
@@ -74,14 +75,20 @@ function sampleOf(bytes: Buffer): Buffer {
   return bytes.subarray(start, start + 2 * CHUNK_BYTES);
 }
 
-export function textSheets(bytes: Buffer, chosenEncoding?: string): Sheet[] {
-  const encoding = chosenEncoding || (chardet.detect(sampleOf(bytes)) ?? '');
+/** The library tells Unicode reliably, but not one code page from another. It gives 10 for "perhaps". */
+const unicodeOf = (bytes: Buffer): string | undefined =>
+  chardet
+    .analyse(sampleOf(bytes))
+    .find(({ name, confidence }) => name.startsWith('UTF') && confidence > 10)?.name;
+
+export function textSheets(bytes: Buffer, codePage: string, chosenEncoding?: string): Sheet[] {
+  const encoding = chosenEncoding || (unicodeOf(bytes) ?? codePage);
   if (!iconv.encodingExists(encoding)) {
     throw refuseImport.badEncoding();
   }
   return SEPARATORS.map(separator => ({
     name: null,
-    legacyEncoding: /^(utf|ascii)/i.test(encoding) ? null : encoding,
+    legacyEncoding: /^utf/i.test(encoding) || isAscii(bytes) ? null : encoding,
     rows: () => rowsOf(bytes, encoding, separator),
   }));
 }

@@ -18,8 +18,16 @@ const ENCODINGS: Choice<string>[] = [
   { value: 'windows-1254', label: 'Turkish' },
   { value: 'windows-1256', label: 'Arabic, Persian, Urdu' },
   { value: 'windows-1251', label: 'Cyrillic' },
+  { value: 'windows-1257', label: 'Baltic' },
+  { value: 'windows-1253', label: 'Greek' },
+  { value: 'windows-1255', label: 'Hebrew' },
   { value: 'windows-874', label: 'Thai' },
-  { value: 'gb18030', label: 'Chinese' },
+  { value: 'gb18030', label: 'Simplified Chinese' },
+  { value: 'big5', label: 'Traditional Chinese' },
+  { value: 'shift_jis', label: 'Japanese' },
+  { value: 'euc-kr', label: 'Korean' },
+  { value: 'macintosh', label: 'Western European (Mac)' },
+  { value: 'cp850', label: 'Western European (MS-DOS)' },
   { value: 'utf-8', label: 'Unicode (UTF-8)' },
 ];
 
@@ -33,12 +41,13 @@ export function ImportQuestions({
   draft: { preview, answers },
   onAnswer,
 }: Props): ReactElement | null {
-  const { columns, sheets, legacyEncoding } = preview;
+  const { columns, sheets, legacyEncoding, textSample, encodingUnclear } = preview;
   const balance = columns.find(({ role }) => role === 'balance');
   const asksEncoding = Boolean(legacyEncoding ?? answers.encoding);
   if (!balance && !asksEncoding && sheets.length < 2) return null;
 
   const meaningLabel = `What is “${balance?.heading}”?`;
+  const reading = textSample ? `Row ${textSample.row} reads ${textSample.text}. ` : '';
   const markLabel = 'How are amounts written?';
   return (
     <Panel>
@@ -76,10 +85,11 @@ export function ImportQuestions({
         {asksEncoding && (
           <ChoiceBox
             label="Text encoding"
-            hint="Change it if names in the preview look wrong"
+            hint={`${reading}Choose the one that spells your customers' names correctly.`}
             options={ENCODINGS}
-            value={answers.encoding}
-            placeholder={`Guessed: ${legacyEncoding}`}
+            value={
+              answers.encoding ?? (encodingUnclear ? undefined : (legacyEncoding ?? undefined))
+            }
             onChange={encoding => onAnswer({ encoding })}
           />
         )}

@@ -52,6 +52,7 @@ export const awaitsMeaning = ({ columns, balance }: ImportResult): boolean =>
 
 function obstacleOf({ preview, answers }: Draft): string | undefined {
   const { columns, balance, decimalMarkUnclear, created, updated } = preview;
+  if (preview.encodingUnclear) return 'Choose the text encoding';
   if (awaitsMeaning(preview)) return 'Say what the balance means';
   if (balance && decimalMarkUnclear && !answers.decimalMark) return 'Say how amounts are written';
   return columnsFault(columns) ?? (created + updated === 0 ? 'No row can be imported' : undefined);

@@ -129,7 +129,7 @@ export function ImportScreen(): ReactElement {
       </RowGroup>
       <ImportQuestions draft={draft} onAnswer={answer} />
       <ImportColumns columns={preview.columns} disabled={busy} onChange={setRole} />
-      {!awaitsMeaning(preview) && <ImportPreview result={preview} />}
+      {!awaitsMeaning(preview) && !preview.encodingUnclear && <ImportPreview result={preview} />}
     </Screen>
   );
 }
