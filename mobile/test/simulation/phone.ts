@@ -35,7 +35,7 @@ export function simulatedPhone(server: FastifyInstance, { now, onWrite }: PhoneO
       dead: false,
       death,
       onDeath,
-      busy: 0,
+      busy: new Set<Promise<unknown>>(),
       stepsLeft: Infinity,
       timers: new Set<{ at: number; every: number; run: () => void }>(),
       foreground: new Set<() => void>(),
@@ -60,11 +60,12 @@ export function simulatedPhone(server: FastifyInstance, { now, onWrite }: PhoneO
       <Args extends unknown[], Result>(effect: (...args: Args) => Result) =>
       async (...args: Args): Promise<Awaited<Result>> => {
         await step();
-        own.busy += 1;
+        const running = (async () => effect(...args))();
+        own.busy.add(running);
         try {
-          return await effect(...args);
+          return await running;
         } finally {
-          own.busy -= 1;
+          own.busy.delete(running);
           await step();
         }
       };
@@ -148,8 +149,10 @@ export function simulatedPhone(server: FastifyInstance, { now, onWrite }: PhoneO
 
   /** Waits until the app has nothing more to do, or is dead and its last request is answered. */
   async function settle() {
-    do await nextTurn();
-    while (life.busy > 0);
+    do {
+      await Promise.allSettled(life.busy);
+      await nextTurn();
+    } while (life.busy.size > 0);
   }
 
   const phone = {
