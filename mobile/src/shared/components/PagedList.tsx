@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, FlatList, Platform, RefreshControl, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  Platform,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { readableColumn, space, usePalette } from '../../theme';
 import { ErrorNotice } from '../feedback/Notice';
 import { Skeleton } from '../feedback/Skeleton';
@@ -20,6 +27,9 @@ interface Props<Item> {
   loadingMore?: boolean;
   header?: ReactElement | null;
 }
+
+/** Not a `gap`: when the list's scroll position falls between two cells, it mounts every row above. */
+const Spacer = (): ReactElement => <View style={styles.spacer} />;
 
 export function PagedList<Item>({
   items,
@@ -50,6 +60,8 @@ export function PagedList<Item>({
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyOf}
+      ItemSeparatorComponent={Spacer}
+      ListFooterComponentStyle={styles.footer}
       ListHeaderComponent={
         header || stale ? (
           <>
@@ -75,6 +87,8 @@ export function PagedList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { ...readableColumn, flexGrow: 1, gap: space.sm, padding: space.lg },
-  header: { gap: space.md },
+  content: { ...readableColumn, flexGrow: 1, padding: space.lg },
+  header: { gap: space.md, paddingBottom: space.sm },
+  spacer: { height: space.sm },
+  footer: { paddingTop: space.sm },
 });
