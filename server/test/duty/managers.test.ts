@@ -129,9 +129,11 @@ describe('corrections', () => {
   });
 
   test("are for this organisation's managers", async () => {
-    const { duty, id } = await onDuty(server);
+    const { duty, id, addStaff } = await onDuty(server);
     const stranger = dutyOf((await server.addIsp()).manager);
+    const colleague = dutyOf(await addStaff('field'));
     expect((await duty.correct(id, { endAt: 'now' })).status).toBe(403);
+    expect((await colleague.correct(id, { endAt: 'now' })).status).toBe(404);
     expect((await stranger.correct(id, { endAt: 'now' })).status).toBe(404);
   });
 });

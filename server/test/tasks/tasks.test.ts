@@ -213,6 +213,8 @@ describe('assigning', () => {
     expect(await status(technician, technician.id)).toBe(403);
     expect(await status(manager, randomUUID())).toBe(404);
     expect(await status(manager, gone.id)).toBe(422);
+    expect(await status(manager, manager.id)).toBe(200);
+    expect(await status(technician, technician.id)).toBe(404);
   });
 });
 

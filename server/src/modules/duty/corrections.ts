@@ -7,6 +7,8 @@ import {
   applyCorrection,
   correctedTimes,
   explainCorrection,
+  isManager,
+  refuse,
   toInstant,
 } from '@workforce/domain';
 import { type Tx, isRepeat } from '../../db';
@@ -23,7 +25,7 @@ import {
 } from './queries/sessions';
 import { within } from './queries/statements';
 import { settleDue, settled } from './settle';
-import { viewSession } from './shifts';
+import { viewSession, visibleTo } from './shifts';
 
 async function record(
   tx: Tx,
@@ -46,7 +48,10 @@ export async function correctSession(
   input: CorrectionInput,
   now: number,
 ): Promise<DutySession> {
-  const { userId } = await readSession(tx, id);
+  const { userId } = visibleTo(by, await readSession(tx, id));
+  if (!isManager(by.role)) {
+    throw refuse.forbidden('Only a manager can correct duty hours');
+  }
   const action = { clientId: input.clientId, userId: by.id, kind: 'duty.correct', targetId: id };
   if (!(await isRepeat(tx, action))) {
     await lockPerson(tx, userId);

@@ -33,7 +33,7 @@ import { within } from './queries/statements';
 import { STOP_ALERT_TITLE } from './queries/stops';
 import { judge, settleDue, settled } from './settle';
 
-function visibleTo(actor: Actor, row: SessionRow): SessionRow {
+export function visibleTo(actor: Actor, row: SessionRow): SessionRow {
   if (!maySeeDutyOf(actor, row.userId)) {
     throw refuse.notFound('Duty session');
   }

@@ -47,8 +47,8 @@ export const teamDutyRoutes: Route[] = [
   }),
   route({
     call: 'POST /duty/sessions/:id/corrections',
-    summary: "Correct a session's times, or end it, with a reason",
-    access: 'manager',
+    summary: "Correct a session's times, or end it, with a reason (managers only)",
+    access: 'staff',
     params: idParamsSchema,
     body: correctionInputSchema,
     returns: dutySessionSchema,

@@ -7,6 +7,7 @@ import {
   type TaskSkip,
   assignTask,
   captureTask,
+  isManager,
   maySeeTask,
   refuse,
   resolveActionTime,
@@ -68,7 +69,10 @@ export async function assign(
   assigneeId: string | null,
   now: number,
 ): Promise<LocationTask> {
-  const task = await lockTask(tx, id);
+  const task = visible(await lockTask(tx, id), caller);
+  if (!isManager(caller.role)) {
+    throw refuse.forbidden('Only a manager can assign a task');
+  }
   if (assigneeId !== null) {
     await requireActiveUser(tx, assigneeId);
   }

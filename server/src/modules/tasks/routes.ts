@@ -48,8 +48,8 @@ export const taskRoutes: Route[] = [
   }),
   route({
     call: 'POST /tasks/:id/assign',
-    summary: 'Give a pending or skipped task to someone, or with null to anyone',
-    access: 'manager',
+    summary: 'Give a pending or skipped task to someone, or with null to anyone (managers only)',
+    access: 'staff',
     params: idParamsSchema,
     body: taskAssignmentSchema,
     returns: locationTaskSchema,
