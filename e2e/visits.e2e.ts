@@ -118,5 +118,5 @@ it("schedules a ticket's visit on the organisation's clock, reassigns it and can
   expect(await upcoming(isp.technician)).toEqual([]);
   await desk.tap('Back');
   await desk.see('Ticket #1');
-  await desk.see('Cancelled');
+  await desk.see('Visit: cancelled');
 });
