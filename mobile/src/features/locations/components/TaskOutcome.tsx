@@ -6,6 +6,7 @@ import { PlaceMap } from '../../../shared/location';
 /** Where the customer was placed and by whom, or else the last time that it was skipped. */
 export function TaskOutcome({ task }: { task: LocationTask }): ReactElement | null {
   const { dayAndTime, day } = useOrgTime();
+  const received = task.recordedOffline && task.receivedAt ? dayAndTime(task.receivedAt) : null;
   const place = pointOf({ lat: task.capturedLat, lng: task.capturedLng });
 
   if (place && task.capturedAt) {
@@ -19,6 +20,7 @@ export function TaskOutcome({ task }: { task: LocationTask }): ReactElement | nu
           <Fact label="Source" value={task.placedByHand ? 'Placed by hand' : accuracy} />
           <Fact label="By" value={task.capturedByName ?? ''} />
           <Fact label="Time" value={task.recordedOffline ? `${time} (offline)` : time} />
+          {received && <Fact label="Received" value={received} />}
         </Panel>
       </>
     );
@@ -33,7 +35,14 @@ export function TaskOutcome({ task }: { task: LocationTask }): ReactElement | nu
     <Notice
       icon="debug-step-over"
       title={`Skipped by ${task.skippedByName}`}
-      message={[dayAndTime(task.skippedAt), task.skipReason, comeback].filter(Boolean).join('\n')}
+      message={[
+        dayAndTime(task.skippedAt),
+        received && `Received: ${received}`,
+        task.skipReason,
+        comeback,
+      ]
+        .filter(Boolean)
+        .join('\n')}
     />
   );
 }
