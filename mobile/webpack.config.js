@@ -1,5 +1,6 @@
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
+const MinimizerPlugin = require('minimizer-webpack-plugin');
 const webpack = require('webpack');
 
 const here = (...parts) => path.resolve(__dirname, ...parts);
@@ -71,6 +72,8 @@ module.exports = (_env, { mode }) => {
       ],
     },
     optimization: {
+      // webpack's own minifier gave two variables one name, which stopped the outbox.
+      minimizer: [new MinimizerPlugin({ minify: MinimizerPlugin.esbuildMinify })],
       splitChunks: {
         cacheGroups: { libraries: { test: /node_modules/, name: 'libraries', chunks: 'initial' } },
       },
