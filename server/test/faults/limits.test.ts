@@ -28,8 +28,8 @@ const FILE_PART = '--b\r\ncontent-disposition: form-data; name="file"; filename=
 
 test.each([
   ['/teams', 'application/json', 300_000],
-  ['/photos', 'multipart/form-data; boundary=b', 11 << 20],
-  ['/customers/import', 'application/octet-stream', 21 << 20],
+  ['/photos', 'multipart/form-data; boundary=b', 11 * 2 ** 20],
+  ['/customers/import', 'application/octet-stream', 21 * 2 ** 20],
 ])('%s refuses a huge body without waiting for it', async (path, type, tooMany) => {
   const declared = 'content-length: 10000000000';
   expect((await answerTo(head(path, type, declared)))[0]).toBe(413);

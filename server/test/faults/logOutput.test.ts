@@ -7,7 +7,12 @@ import { newStore, serve } from './support/store';
 
 test('a stalled reader costs a bounded amount, and logging goes on once it reads', async () => {
   const taken: string[] = [];
-  const output = new Writable({ write: (chunk, _, done) => (taken.push(String(chunk)), done()) });
+  const output = new Writable({
+    write(chunk, _, done) {
+      taken.push(String(chunk));
+      done();
+    },
+  });
   const log = logOutput(output);
   const line = `${'x'.repeat(999)}\n`;
   output.cork();

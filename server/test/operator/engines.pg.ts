@@ -8,7 +8,9 @@ test.each([
 ] as const)('an organisation moves whole from %s to %s and works on', async (from, to) => {
   const source = await startServer({ engine: await openTestEngine(from) });
   const target = await startServer({ engine: await openTestEngine(to) });
-  onTestFinished(async () => void (await Promise.all([source.close(), target.close()])));
+  onTestFinished(async () => {
+    await Promise.all([source.close(), target.close()]);
+  });
   const isp = await addFilledIsp(source);
   const { customerId, teamId, number } = await isp.addTicket();
   const orgId = isp.organisation.id;

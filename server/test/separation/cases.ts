@@ -37,8 +37,14 @@ export const CASES: Record<string, Case> = {
   'PATCH /users/:id': async w =>
     at(w.owner.ok.post('/users', make.staffFields(w)), { ...make.staffFields(w), active: false }),
 
-  'GET /customers': async w => (await make.customer(w), { query: { search: 'customer' } }),
-  'GET /customers/changes': async w => (await make.customer(w), {}),
+  'GET /customers': async w => {
+    await make.customer(w);
+    return { query: { search: 'customer' } };
+  },
+  'GET /customers/changes': async w => {
+    await make.customer(w);
+    return {};
+  },
   'GET /customers/:id': w => at(make.customer(w)),
   'POST /customers': async w => ({ body: make.customerFields(w) }),
   'PATCH /customers/:id': w => at(make.customer(w), make.customerFields(w)),
@@ -68,7 +74,10 @@ export const CASES: Record<string, Case> = {
   'GET /duty/sessions/:id/pings': (w, me) => at(make.session(w, me)),
   'POST /duty/sessions/:id/corrections': (w, me) =>
     at(make.session(w, me), { ...make.action(w), reason: 'Left early', endAt: 'now' }),
-  'GET /duty/team': async w => (await make.session(w, w.technician), {}),
+  'GET /duty/team': async w => {
+    await make.session(w, w.technician);
+    return {};
+  },
   'GET /duty/hours': async (w, me) => ({
     query: { from: today(w), to: today(w), userId: (await make.session(w, me)).userId },
   }),
@@ -132,7 +141,13 @@ export const CASES: Record<string, Case> = {
   'GET /collections/:id': (w, me) => at(make.collection(w, me)),
 
   // One page, since alerts of the same instant fall on either side of a page's end at random.
-  'GET /notifications': async (w, me) => (await make.alert(w, me), { query: { limit: '200' } }),
+  'GET /notifications': async (w, me) => {
+    await make.alert(w, me);
+    return { query: { limit: '200' } };
+  },
   'POST /notifications/:id/read': (w, me) => at(make.alert(w, me)),
-  'POST /notifications/read': async (w, me) => (await make.alert(w, me), {}),
+  'POST /notifications/read': async (w, me) => {
+    await make.alert(w, me);
+    return {};
+  },
 };

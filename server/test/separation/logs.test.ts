@@ -6,7 +6,7 @@ import { CASES } from './cases';
 import { addWorld, send } from './world';
 
 const lines: string[] = [];
-const server = await startServer({ log: pino({}, { write: line => void lines.push(line) }) });
+const server = await startServer({ log: pino({}, { write: line => lines.push(line) }) });
 afterAll(server.close);
 
 test('logs name the organisation and hold no password, token or position', async () => {

@@ -25,7 +25,7 @@ export async function mountSmallDisk() {
     fill() {
       try {
         for (;;) {
-          fs.appendFileSync(filler, Buffer.alloc(1 << 20));
+          fs.appendFileSync(filler, Buffer.alloc(2 ** 20));
         }
       } catch (error) {
         if ((error as NodeJS.ErrnoException).code !== 'ENOSPC') {
