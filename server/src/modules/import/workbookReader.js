@@ -10,6 +10,16 @@ import readWorkbook from 'read-excel-file/universal';
 
 const [maxUnpackedBytes, tooLargeExitCode] = process.argv.slice(2).map(Number);
 
+/** 200,000 rows of 256 columns. */
+const MAX_CELLS = 51_200_000;
+
+/** Called before the library fills in every cell up to the farthest one. */
+function onSheetSize(cells) {
+  if (cells > MAX_CELLS) {
+    process.exit(tooLargeExitCode);
+  }
+}
+
 /** Formats such as 00000 or 00000-000000 show leading zeros that the number itself lacks. */
 function parseNumber(text, format = '') {
   const width = /^0[-0\\ "]*$/.test(format) ? format.replace(/[^0]/g, '').length : 0;
@@ -48,4 +58,4 @@ if (unpackedBytes > maxUnpackedBytes) {
   process.exit(tooLargeExitCode);
 }
 
-await pipeline(linesOf(await readWorkbook(bytes, { parseNumber })), process.stdout);
+await pipeline(linesOf(await readWorkbook(bytes, { parseNumber, onSheetSize })), process.stdout);
